@@ -1,0 +1,3 @@
+const {generateSources} = require('../../scripts/generate_sources');
+
+module.exports = async () => generateSources();
