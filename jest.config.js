@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
   'entities',
+  'get-east-asian-width',
   'p-limit',
   'p-timeout',
   'yocto-queue',

@@ -1,0 +1,152 @@
+import {getComparisonKey} from '../utils/paths';
+import {yieldToEventLoop} from '../utils/scheduling';
+import {findFrontMatter} from './front_matter';
+import {findFrontMatterTags, parseFrontMatter} from './front_matter_data';
+import {isSheetLink} from './link_resolution';
+import {findSentenceRanges} from './sentences';
+import {parseNextChunk, readBlock} from './text_blocks';
+
+export {findHeading} from './headings';
+
+const EXCERPT_LENGTH = 160;
+const CONTEXT_MARGIN = 70;
+const SLICE_DURATION_MS = 12;
+const WORD_PATTERN = /\S+/g;
+// A line break is no character, and a surrogate pair is one.
+const UNCOUNTED_UNIT_PATTERN = /[\n\udc00-\udfff]/g;
+
+function countMatches(text, pattern) {
+  return text.match(pattern)?.length ?? 0;
+}
+
+function collapseSpace(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+// text[from, to) on one line. A cut end loses its partial word, if that word is
+// short, or its half of a surrogate pair, and gains an ellipsis.
+function getSnippet(text, from, to) {
+  let snippet = text.slice(Math.max(from, 0), to);
+  if (from > 0) {
+    snippet = `…${snippet.replace(/^\S{0,20}\s+|^[\udc00-\udfff]/, '')}`;
+  }
+  if (to < text.length) {
+    snippet = `${snippet.replace(/\s+\S{0,20}$|[\ud800-\udbff]$/, '')}…`;
+  }
+  return collapseSpace(snippet);
+}
+
+function getExcerpt(blockTexts) {
+  let text = '';
+  for (const blockText of blockTexts) {
+    text = collapseSpace(`${text} ${blockText.slice(0, 4 * EXCERPT_LENGTH)}`);
+    if (text.length > EXCERPT_LENGTH) {
+      break;
+    }
+  }
+  return getSnippet(text, 0, EXCERPT_LENGTH);
+}
+
+// Keeps the first spelling of each tag.
+function removeDuplicateTags(tags) {
+  const keys = new Set();
+  return tags.filter(tag => {
+    const key = getComparisonKey(tag);
+    return !keys.has(key) && keys.add(key);
+  });
+}
+
+function addBlock(totals, {heading}, {text, tags, links}) {
+  tags.forEach(tag => totals.tags.push(tag));
+  for (const {link, from, to} of links) {
+    if (isSheetLink(link)) {
+      totals.links.push({
+        ...link,
+        label: collapseSpace(text.slice(from, to)),
+        context: getSnippet(text, from - CONTEXT_MARGIN, to + CONTEXT_MARGIN),
+      });
+    }
+  }
+  if (heading) {
+    totals.headings.push({...heading, text: collapseSpace(text)});
+  }
+  const blockText = text.trim();
+  if (blockText === '') {
+    return;
+  }
+  if (totals.blockTexts.length === 0) {
+    totals.startsWithHeading = heading !== null;
+  }
+  totals.blockTexts.push(blockText);
+  totals.wordCount += countMatches(blockText, WORD_PATTERN);
+  totals.charCount +=
+    blockText.length - countMatches(blockText, UNCOUNTED_UNIT_PATTERN);
+  totals.sentenceCount += findSentenceRanges(blockText).length;
+}
+
+// Yields wherever the work can pause, and returns the analysis.
+function* runAnalysis(sourceText) {
+  const text = sourceText.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  const range = findFrontMatter(text);
+  const yamlText = range ? text.slice(range.contentFrom, range.contentTo) : '';
+
+  // Inline parsing needs the definitions of the whole sheet.
+  const environment = {};
+  const chunks = [];
+  let chunk = {from: range?.to ?? 0};
+  while (chunk.from < text.length) {
+    chunk = parseNextChunk(text, environment, chunk.from, chunk.length);
+    chunks.push(chunk);
+    yield;
+  }
+
+  const totals = {
+    tags: findFrontMatterTags(yamlText).map(tag => tag.name),
+    links: [],
+    headings: [],
+    blockTexts: [],
+    startsWithHeading: false,
+    wordCount: 0,
+    charCount: 0,
+    sentenceCount: 0,
+  };
+  for (const {blocks} of chunks) {
+    for (const block of blocks) {
+      addBlock(totals, block, readBlock(block, environment));
+      yield;
+    }
+  }
+
+  const {blockTexts, startsWithHeading, tags, ...otherTotals} = totals;
+  return {
+    ...otherTotals,
+    frontMatter: yamlText === '' ? null : parseFrontMatter(yamlText),
+    tags: removeDuplicateTags(tags),
+    excerpt: getExcerpt(blockTexts.slice(startsWithHeading ? 1 : 0)),
+    plainText: blockTexts.join('\n'),
+  };
+}
+
+// A heading's `offset` is the start of its first line.
+export function analyzeSheet(text) {
+  const steps = runAnalysis(text);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+export async function analyzeSheetInSlices(text) {
+  const steps = runAnalysis(text);
+  let sliceStartTime = Date.now();
+  let step = steps.next();
+  while (!step.done) {
+    if (Date.now() - sliceStartTime >= SLICE_DURATION_MS) {
+      await yieldToEventLoop();
+      sliceStartTime = Date.now();
+    }
+    step = steps.next();
+  }
+  return step.value;
+}

@@ -1,0 +1,23 @@
+// The editor page bundles this module: keep markdown-it and js-yaml out of its
+// import graph.
+import {GFM, parser} from '@lezer/markdown';
+import {COMMENT_EXTENSION} from './comments';
+import {FOOTNOTE_EXTENSION} from './footnotes';
+import {FRONT_MATTER_EXTENSION} from './front_matter';
+import {HIGHLIGHT_EXTENSION} from './highlights';
+import {IMAGE_LINE_EXTENSION} from './image_lines';
+import {TAG_EXTENSION} from './tags';
+import {WIKI_LINK_EXTENSION} from './wiki_links';
+
+export const DIALECT_EXTENSIONS = [
+  GFM,
+  COMMENT_EXTENSION,
+  FOOTNOTE_EXTENSION,
+  FRONT_MATTER_EXTENSION,
+  HIGHLIGHT_EXTENSION,
+  IMAGE_LINE_EXTENSION,
+  TAG_EXTENSION,
+  WIKI_LINK_EXTENSION,
+];
+
+export const lezerParser = parser.configure(DIALECT_EXTENSIONS);

@@ -1,0 +1,87 @@
+import MarkdownIt from 'markdown-it';
+import installFootnotes from 'markdown-it-footnote';
+import installHighlights from 'markdown-it-mark';
+import {installComments} from './comments';
+import {installFrontMatter} from './front_matter';
+import {installImageLines} from './image_lines';
+import {getBlockLine, pushParagraphTokens} from './scanning';
+import {installTags} from './tags';
+import {installTaskBoxes} from './task_boxes';
+import {installWikiLinks} from './wiki_links';
+
+// A list and its item add one level each.
+const MAX_LEVELS_PER_BLOCK = 2;
+
+// markdown-it discards what is nested past `maxNesting`; this keeps it as text.
+function tokenizeDeeplyNestedLine(state, startLine) {
+  if (state.level + MAX_LEVELS_PER_BLOCK < state.md.options.maxNesting) {
+    return false;
+  }
+  state.line = startLine + 1;
+  pushParagraphTokens(state, getBlockLine(state, startLine).trim(), [
+    startLine,
+    state.line,
+  ]);
+  return true;
+}
+
+// GFM links `www.` addresses but no bare domain, which `notes.md` would be.
+function installWebAutolinks({linkify}) {
+  linkify.set({fuzzyLink: false}).add('www.', {
+    validate(text, index) {
+      const prefix = 'http://www.';
+      const match = linkify.matchAtStart(prefix + text.slice(index));
+      return match ? Math.max(match.lastIndex - prefix.length, 0) : 0;
+    },
+    normalize(match) {
+      match.url = `http://${match.url}`;
+    },
+  });
+}
+
+// Alternative text is built from `text` tokens only.
+function flattenImageDescriptions(state) {
+  const descriptionTokens = state.tokens
+    .flatMap(token => token.children ?? [])
+    .flatMap(token => token.children ?? []);
+  for (const token of descriptionTokens) {
+    if (token.type === 'tag' || token.type === 'wiki_link') {
+      token.type = 'text';
+    }
+  }
+}
+
+function installDefaultRenderers({core, renderer, utils: {escapeHtml}}) {
+  const renderNothing = () => '';
+  const renderContent = (tokens, index) => escapeHtml(tokens[index].content);
+  core.ruler.after('inline', 'image_description', flattenImageDescriptions);
+  Object.assign(renderer.rules, {
+    comment: renderNothing,
+    front_matter: renderNothing,
+    tag: renderContent,
+    wiki_link: renderContent,
+    wiki_image(tokens, index) {
+      const {source, width} = tokens[index].meta;
+      const widthAttribute = width ? ` width="${width}"` : '';
+      return `<img src="${escapeHtml(source)}" alt=""${widthAttribute}>`;
+    },
+    task_box: (tokens, index) => (tokens[index].meta.isChecked ? '☑ ' : '☐ '),
+  });
+}
+
+export function createMarkdownIt() {
+  const markdownIt = new MarkdownIt({html: true, linkify: true});
+  markdownIt.block.ruler.before('table', 'too_deep', tokenizeDeeplyNestedLine);
+  return markdownIt
+    .use(installFootnotes)
+    .disable('footnote_inline')
+    .use(installHighlights)
+    .use(installComments)
+    .use(installFrontMatter)
+    .use(installImageLines)
+    .use(installTags)
+    .use(installTaskBoxes)
+    .use(installWebAutolinks)
+    .use(installWikiLinks)
+    .use(installDefaultRenderers);
+}
