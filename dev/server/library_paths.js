@@ -40,4 +40,21 @@ function resolveTargetPath(rootDirectory, relativePath) {
   return targetPath;
 }
 
-module.exports = {isInsideDirectory, resolveEntryPath, resolveTargetPath};
+function joinFileName(directory, fileName) {
+  if (
+    ['', '.', '..'].includes(fileName) ||
+    path.basename(fileName) !== fileName
+  ) {
+    throw new Error(
+      `Expected a name without directories: fileName=${fileName}`,
+    );
+  }
+  return path.join(directory, fileName);
+}
+
+module.exports = {
+  isInsideDirectory,
+  joinFileName,
+  resolveEntryPath,
+  resolveTargetPath,
+};

@@ -1,7 +1,7 @@
 // The `sqlite` service on real SQLite files, for the preview and the tests.
 const fs = require('node:fs');
-const path = require('node:path');
 const {Database} = require('node-sqlite3-wasm');
+const {joinFileName} = require('./library_paths');
 
 function runTransaction(database, statements) {
   database.exec('BEGIN');
@@ -28,14 +28,14 @@ function createConnection(database) {
 function createWasmSqlite(stateDirectory) {
   return {
     async openConnection(fileName) {
-      const filePath = path.join(stateDirectory, fileName);
+      const filePath = joinFileName(stateDirectory, fileName);
       // The library locks with a directory, which a killed process leaves behind.
       fs.rmSync(`${filePath}.lock`, {recursive: true, force: true});
       return createConnection(new Database(filePath));
     },
 
     async setDatabaseAside(fileName) {
-      const filePath = path.join(stateDirectory, fileName);
+      const filePath = joinFileName(stateDirectory, fileName);
       fs.renameSync(filePath, `${filePath}.damaged-${Date.now()}`);
     },
   };

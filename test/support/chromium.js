@@ -1,1 +1,3 @@
-export {launchChromium} from '../../dev/server/chromium';
+const {launchChromium} = require('../../dev/server/chromium');
+
+module.exports = {launchChromium};

@@ -1,0 +1,51 @@
+export function createLibraryFiles(server) {
+  const remoteFiles = server.bindMethods('libraryFiles', [
+    'openLibrary',
+    'closeLibrary',
+    'listDirectory',
+    'readFile',
+    'createFile',
+    'replaceFile',
+    'createDirectory',
+    'moveItem',
+    'deleteItem',
+  ]);
+
+  return {
+    ...remoteFiles,
+    hasTrash: false,
+    forbiddenNameCharacters: '',
+    watchLibrary: server.watchLibrary,
+
+    // Decoded bytes are a view into the whole message; callers get their own buffer.
+    async readFile(path, options) {
+      const {bytes, modifiedAt} = await remoteFiles.readFile(path, options);
+      return {bytes: bytes.slice(), modifiedAt};
+    },
+  };
+}
+
+export function createSqlite(server) {
+  const remoteSqlite = server.bindMethods('sqlite', [
+    'openConnection',
+    'execute',
+    'executeBatch',
+    'closeConnection',
+    'setDatabaseAside',
+  ]);
+
+  return {
+    setDatabaseAside: remoteSqlite.setDatabaseAside,
+
+    async openConnection(fileName) {
+      const connectionId = await remoteSqlite.openConnection(fileName);
+      return {
+        execute: (sql, parameters) =>
+          remoteSqlite.execute(connectionId, sql, parameters),
+        executeBatch: statements =>
+          remoteSqlite.executeBatch(connectionId, statements),
+        close: () => remoteSqlite.closeConnection(connectionId),
+      };
+    },
+  };
+}
