@@ -138,12 +138,21 @@ export function createLinkResolver(sheetPaths) {
     return path === null ? null : {path, heading};
   }
 
-  function getLinkName(path, fromPath) {
+  // The result has at least as many segments as `previousName`, if it can.
+  function getLinkName(path, fromPath, previousName = '') {
     const segments = removeSheetExtension(path).split('/');
     const suffixes = segments.map((segment, index) =>
       segments.slice(-index - 1).join('/'),
     );
-    const names = [...suffixes, `/${segments.join('/')}`, `/${path}`];
+    const segmentCount = Math.min(
+      previousName.split('/').length,
+      segments.length,
+    );
+    const names = [
+      ...suffixes.slice(segmentCount - 1),
+      `/${segments.join('/')}`,
+      `/${path}`,
+    ];
     return (
       names.find(name => findByWikiName(name, fromPath) === path) ?? names[0]
     );

@@ -5,6 +5,7 @@ import {installComments} from './comments';
 import {installFrontMatter} from './front_matter';
 import {installImageLines} from './image_lines';
 import {getBlockLine, pushParagraphTokens} from './scanning';
+import {installTableRows} from './table_rows';
 import {installTags} from './tags';
 import {installTaskBoxes} from './task_boxes';
 import {installWikiLinks} from './wiki_links';
@@ -79,6 +80,7 @@ export function createMarkdownIt() {
     .use(installComments)
     .use(installFrontMatter)
     .use(installImageLines)
+    .use(installTableRows)
     .use(installTags)
     .use(installTaskBoxes)
     .use(installWebAutolinks)

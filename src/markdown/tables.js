@@ -1,29 +1,12 @@
 import {eastAsianWidth} from 'get-east-asian-width';
+import {BODY_ROW_PREFIX_PATTERN, splitTableRow} from './table_rows';
 
-const CONTINUATION_PREFIX_PATTERN = /^[ \t>]*/;
 // The header row can share its line with list markers or a footnote label.
 const HEADER_PREFIX_PATTERN =
   /^(?:[ \t>]|(?:[-+*]|\d{1,9}[.)])[ \t]|\[\^[^\]\s]+\]:)*/;
-// An escaped pipe, a wiki link, a cell separator, or other text.
-const ROW_PART_PATTERN = /\\\||\[\[[^[\]|]*\|[^[\]|]*\]\]|\||[^\\[|]+|./g;
 const DELIMITER_CELL_PATTERN = /^(:?)-+(:?)$/;
 const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Me}\p{Cf}]/gu;
 const MIN_COLUMN_WIDTH = 3;
-
-// The cells of a row without its prefix, with pipes unescaped. The pipe of
-// `[[Name|label]]` separates no cells, even where it is not escaped.
-export function splitTableRow(rowText) {
-  const parts = rowText.trim().match(ROW_PART_PATTERN) ?? [];
-  const cells = [''];
-  parts.forEach((part, index) => {
-    if (part !== '|') {
-      cells[cells.length - 1] += part.replace('\\|', '|');
-    } else if (index > 0 && index < parts.length - 1) {
-      cells.push('');
-    }
-  });
-  return cells.map(cell => cell.trim());
-}
 
 function parseAlignment(delimiterCell = '') {
   const [, leftColon, rightColon] =
@@ -49,7 +32,7 @@ export function parseTable(linesText) {
   const lines = linesText.replace(/\n$/, '').split('\n');
   const prefixes = lines.map(
     (line, index) =>
-      (index === 0 ? HEADER_PREFIX_PATTERN : CONTINUATION_PREFIX_PATTERN).exec(
+      (index === 0 ? HEADER_PREFIX_PATTERN : BODY_ROW_PREFIX_PATTERN).exec(
         line,
       )[0],
   );

@@ -2,6 +2,7 @@
 // interleave with other work.
 import {Parser} from 'htmlparser2';
 import {createMarkdownIt} from './markdown_it';
+import {repairTableRows} from './table_rows';
 import {takeTaskBox} from './task_boxes';
 
 const CHUNK_LENGTH = 16000;
@@ -153,7 +154,9 @@ function collectBlocks(tokens, tokenCount, getLineOffset) {
 export function parseNextChunk(text, environment, from, length = CHUNK_LENGTH) {
   const to = text.indexOf('\n', from + length) + 1 || text.length;
   const tokens = [];
-  markdownIt.block.parse(text.slice(from, to), markdownIt, environment, tokens);
+  const source = text.slice(from, to);
+  markdownIt.block.parse(source, markdownIt, environment, tokens);
+  repairTableRows(tokens, source);
   const getLineOffset = createLineLocator(text, from);
   if (to === text.length) {
     return {

@@ -2,6 +2,7 @@ import {matchFrom} from './scanning';
 
 // `[[1]](url)` is a Markdown link whose text has brackets.
 const WIKI_LINK_PATTERN = /(!?\[\[)([^[\]\n]+)\]\](?!\()/y;
+export const LABELED_WIKI_LINK_PATTERN = /\[\[[^[\]|\n]*\|[^[\]|\n]*\]\]/;
 // In a table the separator is escaped.
 const LABEL_SEPARATOR_PATTERN = /\\?\|/;
 const IMAGE_EXTENSION_PATTERN =
@@ -47,7 +48,7 @@ export function isValidWikiName(name) {
 }
 
 // `![[Name]]` without an image extension is a link to that sheet.
-function matchWikiLink(text, index) {
+export function matchWikiLink(text, index) {
   const match = matchFrom(WIKI_LINK_PATTERN, text, index);
   if (!match) {
     return null;
