@@ -1,0 +1,147 @@
+import UFuzzy from '@leeoniya/ufuzzy';
+import {getSheetName} from '../../utils/paths';
+import {
+  findTermRanges,
+  foldText,
+  getSourceRange,
+  parseQueryTerms,
+} from './text_folding';
+
+const MAX_NAME_MATCH_COUNT = 20;
+const MAX_TYPO_QUERY_LENGTH = 40;
+const MAX_TYPO_CANDIDATE_COUNT = 100;
+// File systems allow 255 characters in a name.
+const NAME_LENGTH_BOUND = 256;
+const SEPARATOR = '[ -/:-@\\[-`{-~]';
+const SEPARATOR_PATTERN = new RegExp(SEPARATOR);
+const SEPARATORS_PATTERN = new RegExp(`${SEPARATOR}+`, 'g');
+
+// One wrong, missing, extra or swapped character in each word, in any script.
+const typoMatcher = new UFuzzy({
+  intraMode: 1,
+  interSplit: `${SEPARATOR}+`,
+  interBound: SEPARATOR,
+  intraChars: '[^ ]',
+});
+
+export function createNameTable(paths) {
+  return {paths, foldedNames: paths.map(path => foldText(getSheetName(path)))};
+}
+
+// Lower is better: a match that starts a word, then an early one, then a short name.
+function getNameCost(foldedName, term) {
+  const position = foldedName.indexOf(term);
+  const startsWord =
+    position === 0 || SEPARATOR_PATTERN.test(foldedName[position - 1]);
+  const positionCost = startsWord ? position : NAME_LENGTH_BOUND + position;
+  return positionCost * NAME_LENGTH_BOUND + foldedName.length;
+}
+
+// The paths of the `limit` best names that contain every term.
+export function findNamesWithTerms({paths, foldedNames}, terms, limit) {
+  const [firstTerm, ...otherTerms] = terms;
+  const sortKeys = [];
+  for (let index = 0; index < foldedNames.length; index++) {
+    const foldedName = foldedNames[index];
+    if (
+      foldedName.includes(firstTerm) &&
+      otherTerms.every(term => foldedName.includes(term))
+    ) {
+      sortKeys.push(getNameCost(foldedName, firstTerm) * paths.length + index);
+    }
+  }
+  // A typed array sorts natively; a comparator costs a call per comparison.
+  const bestKeys = new Float64Array(sortKeys).sort().subarray(0, limit);
+  return Array.from(bestKeys, sortKey => paths[sortKey % paths.length]);
+}
+
+function findNamesWithTypos({paths, foldedNames}, terms) {
+  // uFuzzy reads quotes and a leading hyphen as operators.
+  const needle = terms.join(' ').replace(SEPARATORS_PATTERN, ' ').trim();
+  if (needle === '' || needle.length > MAX_TYPO_QUERY_LENGTH) {
+    return [];
+  }
+  const candidates = typoMatcher
+    .filter(foldedNames, needle)
+    .slice(0, MAX_TYPO_CANDIDATE_COUNT);
+  const info = typoMatcher.info(candidates, foldedNames, needle);
+  return typoMatcher.sort(info, foldedNames, needle).map(infoIndex => {
+    const offsets = info.ranges[infoIndex];
+    const foldedRanges = [];
+    for (let index = 0; index < offsets.length; index += 2) {
+      foldedRanges.push({from: offsets[index], to: offsets[index + 1]});
+    }
+    return {path: paths[info.idx[infoIndex]], foldedRanges};
+  });
+}
+
+function findSubsequenceRanges(foldedName, characters) {
+  const ranges = [];
+  let to = 0;
+  for (let index = 0; index < characters.length; index++) {
+    const from = foldedName.indexOf(characters[index], to);
+    if (from === -1) {
+      return null;
+    }
+    to = from + characters[index].length;
+    ranges.push({from, to});
+  }
+  return ranges;
+}
+
+function getSpanLength({foldedRanges}) {
+  return foldedRanges[foldedRanges.length - 1].to - foldedRanges[0].from;
+}
+
+// Abbreviations: "lhr" finds "Lighthouse Road".
+function findNamesWithSubsequence({paths, foldedNames}, terms) {
+  const characters = [...terms.join('')];
+  const matches = [];
+  foldedNames.forEach((foldedName, index) => {
+    const foldedRanges = findSubsequenceRanges(foldedName, characters);
+    if (foldedRanges) {
+      matches.push({path: paths[index], foldedRanges});
+    }
+  });
+  return matches.sort(
+    (first, second) => getSpanLength(first) - getSpanLength(second),
+  );
+}
+
+function toSourceMatch({path, foldedRanges}) {
+  const name = getSheetName(path);
+  return {
+    path,
+    ranges: foldedRanges.map(range =>
+      getSourceRange(name, foldText(name), range),
+    ),
+  };
+}
+
+// The best `{path, ranges}` for `query`: literal matches, then near misses.
+export function matchNames(nameTable, query) {
+  const terms = parseQueryTerms(query);
+  if (terms.length === 0) {
+    return [];
+  }
+  const paths = findNamesWithTerms(nameTable, terms, MAX_NAME_MATCH_COUNT);
+  const literalMatches = paths.map(path => ({
+    path,
+    ranges: findTermRanges(getSheetName(path), terms),
+  }));
+  if (paths.length === MAX_NAME_MATCH_COUNT) {
+    return literalMatches;
+  }
+  let nearMatches = findNamesWithTypos(nameTable, terms).filter(
+    match => !paths.includes(match.path),
+  );
+  if (paths.length === 0 && nearMatches.length === 0) {
+    nearMatches = findNamesWithSubsequence(nameTable, terms);
+  }
+  return [
+    ...literalMatches,
+    ...nearMatches
+      .slice(0, MAX_NAME_MATCH_COUNT - paths.length)
+      .map(toSourceMatch),
+  ];
+}

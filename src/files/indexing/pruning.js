@@ -1,0 +1,91 @@
+import {selectText} from '../../database/index/reads';
+import {getFileName, getParentPath} from '../../utils/paths';
+
+const REMOVAL_BATCH_SIZE = 50;
+
+// The nearest listed ancestor of `path`, if its listing lacks the next segment.
+function findDirectoryLacking(listings, path) {
+  let childPath = path;
+  while (childPath !== '') {
+    const directoryPath = getParentPath(childPath);
+    const names = listings.get(directoryPath);
+    if (names) {
+      return names.has(getFileName(childPath)) ? null : directoryPath;
+    }
+    childPath = directoryPath;
+  }
+  return null;
+}
+
+// A file is briefly absent while a sync tool or a rename replaces it, so only
+// what a second listing also lacks is missing.
+async function findMissingPaths({index, files, yieldIfDue}, listings) {
+  const paths = [
+    ...index.listSheets().map(sheet => sheet.path),
+    ...index.listEntryPaths(),
+  ];
+  const secondListings = new Map();
+  const missingPaths = [];
+  await yieldIfDue();
+  for (const path of paths) {
+    const directoryPath = findDirectoryLacking(listings, path);
+    if (directoryPath === null) {
+      continue;
+    }
+    if (!secondListings.has(directoryPath)) {
+      const entries = await files.listDirectory(directoryPath);
+      secondListings.set(directoryPath, new Set(entries.map(({name}) => name)));
+    }
+    if (findDirectoryLacking(secondListings, path) !== null) {
+      missingPaths.push(path);
+    }
+  }
+  return missingPaths;
+}
+
+async function removeSheets(context, paths) {
+  const {index, files, isRecorded, onSheetsRemoved} = context;
+  const isRemovable = path => !isRecorded(path) && index.getSheet(path);
+  const sheets = await Promise.all(
+    paths.filter(isRemovable).map(async path => ({
+      path,
+      text: await index.runQuery(selectText, index.getSheet(path).id),
+    })),
+  );
+  const sheetsWithText = sheets.filter(
+    ({path, text}) => text !== null && isRemovable(path),
+  );
+  if (files.isClosed()) {
+    return;
+  }
+  if (sheetsWithText.length > 0) {
+    await onSheetsRemoved(sheetsWithText);
+  }
+  for (const path of paths.filter(isRemovable)) {
+    index.removeSheet(index.getSheet(path));
+  }
+}
+
+// Deletes the rows that `listings`, the names in each listed directory, prove gone.
+export async function pruneMissingPaths(context, listings) {
+  const {index, files, isRecorded, yieldIfDue, onChange} = context;
+  const missingPaths = await findMissingPaths(context, listings);
+  const sheetPaths = missingPaths.filter(index.getSheet);
+  for (
+    let start = 0;
+    start < sheetPaths.length && !files.isClosed();
+    start += REMOVAL_BATCH_SIZE
+  ) {
+    await removeSheets(
+      context,
+      sheetPaths.slice(start, start + REMOVAL_BATCH_SIZE),
+    );
+    await onChange();
+    await yieldIfDue();
+  }
+  for (const path of missingPaths) {
+    if (index.getEntryKind(path) && !isRecorded(path)) {
+      index.removeEntry(path);
+    }
+  }
+}

@@ -1,0 +1,136 @@
+import {openTestCatalog, scanTestCatalog} from '../../support/catalog';
+
+describe('recordSheet', () => {
+  it('lists a new sheet at once', async () => {
+    const {saveSheet, listPaths} = await scanTestCatalog({});
+
+    saveSheet('Ideas.md', '');
+
+    expect(listPaths()).toEqual(['Ideas.md']);
+  });
+
+  it('keeps the newer of two saves', async () => {
+    const {catalog, saveSheet} = await scanTestCatalog({'a.md': ''});
+
+    await Promise.all([saveSheet('a.md', 'older'), saveSheet('a.md', 'newer')]);
+
+    expect(await catalog.getIndexedText('a.md')).toBe('newer');
+  });
+
+  it('spares the next scan a read', async () => {
+    const {catalog, saveSheet, listCalls} = await scanTestCatalog({});
+    await saveSheet('a.md', 'text');
+
+    await catalog.scanLibrary();
+
+    expect(listCalls('readFile')).toEqual([]);
+  });
+
+  it('rebuilds neither the link resolver nor the tag tree for an edit', async () => {
+    const {catalog, saveSheet} = await scanTestCatalog({'a.md': '#tag'});
+    const {linkResolver, tagTree} = catalog;
+
+    await saveSheet('a.md', '#tag and more');
+
+    expect(catalog.linkResolver).toBe(linkResolver);
+    expect(catalog.tagTree).toBe(tagTree);
+  });
+
+  it('wins over a read that began before it', async () => {
+    const {catalog, saveSheet, holdNextCall} = await openTestCatalog({
+      'a.md': 'older',
+    });
+    const heldRead = holdNextCall('readFile', 'a.md');
+    const scan = catalog.scanLibrary();
+    const {releaseCall} = await heldRead;
+
+    await saveSheet('a.md', 'newer');
+    releaseCall();
+    await scan;
+
+    expect(await catalog.getIndexedText('a.md')).toBe('newer');
+  });
+});
+
+describe('recordMove', () => {
+  it('moves a group with its sheets and images, across a relaunch', async () => {
+    const {catalog, reopenCatalog, listPaths} = await scanTestCatalog({
+      'Old/Part/a.md': 'text',
+      'Old/cat.png': '',
+      'Older/b.md': '',
+    });
+
+    await catalog.recordMove('Old', 'New');
+    await reopenCatalog();
+
+    expect(listPaths()).toEqual(['New/Part/a.md', 'Older/b.md']);
+    expect(catalog.groups.map(group => group.path)).toEqual([
+      'New',
+      'New/Part',
+      'Older',
+    ]);
+    expect(catalog.findAttachment('cat.png', 'Older/b.md')).toBe('New/cat.png');
+  });
+
+  it('is not undone by a listing that began before it', async () => {
+    const {catalog, libraryFiles, holdNextCall, listPaths, removedSheets} =
+      await scanTestCatalog({'Old.md': 'text'});
+    const heldListing = holdNextCall('listDirectory', '');
+    const scan = catalog.scanLibrary();
+    const {releaseCall} = await heldListing;
+
+    await libraryFiles.moveItem('Old.md', 'New.md');
+    catalog.recordMove('Old.md', 'New.md');
+    releaseCall();
+    await scan;
+
+    expect([listPaths(), removedSheets]).toEqual([['New.md'], []]);
+  });
+
+  it('carries a save that is still being analyzed', async () => {
+    const {catalog, saveSheet} = await scanTestCatalog({'Old.md': ''});
+
+    const save = saveSheet('Old.md', 'text');
+    catalog.recordMove('Old.md', 'New.md');
+    await save;
+
+    expect(await catalog.getIndexedText('New.md')).toBe('text');
+  });
+});
+
+describe('recordRemoval', () => {
+  it('removes a group with its sheets, tags and text', async () => {
+    const {catalog, listPaths} = await scanTestCatalog({
+      'Old/a.md': 'ferry #tag',
+      'Older/b.md': '',
+    });
+
+    catalog.recordRemoval('Old');
+
+    expect([listPaths(), catalog.tagTree]).toEqual([['Older/b.md'], []]);
+    expect((await catalog.searchSheets({query: 'ferry'})).results).toEqual([]);
+  });
+
+  it('is not undone by a listing that began before it', async () => {
+    const {catalog, libraryFiles, holdNextCall, listPaths} =
+      await scanTestCatalog({'a.md': 'text'});
+    const heldListing = holdNextCall('listDirectory', '');
+    const scan = catalog.scanLibrary();
+    const {releaseCall} = await heldListing;
+
+    libraryFiles.removeItem('a.md');
+    catalog.recordRemoval('a.md');
+    releaseCall();
+    await scan;
+
+    expect(listPaths()).toEqual([]);
+  });
+});
+
+it('shows a recorded group at once', async () => {
+  const {catalog} = await scanTestCatalog({});
+
+  catalog.recordGroup('Novel');
+
+  expect(catalog.groups).toMatchObject([{path: 'Novel', parentPath: null}]);
+});

@@ -1,0 +1,130 @@
+import {scanTestCatalog} from '../../support/catalog';
+
+function listCounts(nodes, field) {
+  return nodes.map(node => [node[field], node.sheetCount]);
+}
+
+describe('groups', () => {
+  it('are in natural order and count the sheets of subgroups', async () => {
+    const {catalog} = await scanTestCatalog({
+      'Novel/Part 10/a.md': '',
+      'Novel/Part 2/b.md': '',
+      'Novel/c.md': '',
+    });
+
+    expect(listCounts(catalog.groups, 'path')).toEqual([
+      ['Novel', 3],
+      ['Novel/Part 2', 1],
+      ['Novel/Part 10', 1],
+    ]);
+  });
+
+  it('include an assets directory only when it holds a sheet', async () => {
+    const {catalog} = await scanTestCatalog({
+      'assets/2026/cat.png': '',
+      'Finance/assets/House.md': '',
+    });
+
+    expect(catalog.groups.map(group => group.path)).toEqual([
+      'Finance',
+      'Finance/assets',
+    ]);
+  });
+});
+
+describe('tags', () => {
+  const FILES = {
+    'a.md': '#Project/Draft',
+    'b.md': '#project/draft #project/final',
+    'c.md': '#projects',
+  };
+
+  it('form one node for spellings that differ in case', async () => {
+    const {catalog} = await scanTestCatalog(FILES);
+
+    expect(listCounts(catalog.tags, 'key')).toEqual([
+      ['project', 2],
+      ['project/draft', 2],
+      ['project/final', 1],
+      ['projects', 1],
+    ]);
+  });
+
+  it('select a node and its descendants', async () => {
+    const {catalog} = await scanTestCatalog(FILES);
+
+    expect(catalog.listSheetsWithTag('project').map(row => row.path)).toEqual([
+      'a.md',
+      'b.md',
+    ]);
+  });
+
+  it('match in either normalization form', async () => {
+    const {catalog} = await scanTestCatalog({
+      'a.md': '#caf\u00e9',
+      'b.md': '#cafe\u0301',
+    });
+
+    expect(listCounts(catalog.tags, 'key')).toEqual([['caf\u00e9', 2]]);
+  });
+
+  it('include those of the front matter', async () => {
+    const {catalog} = await scanTestCatalog({'a.md': '---\ntags: [猫]\n---\n'});
+
+    expect(listCounts(catalog.tags, 'fullName')).toEqual([['猫', 1]]);
+  });
+});
+
+describe('listBacklinks', () => {
+  it('gives the linking sheet with its context', async () => {
+    const {catalog} = await scanTestCatalog({
+      'A.md': 'Opens with [[b|the storm]], then calm.',
+      'B.md': '[[B]]',
+    });
+
+    expect(await catalog.listBacklinks('B.md')).toEqual([
+      {
+        fromPath: 'A.md',
+        context: 'Opens with the storm, then calm.',
+        label: 'the storm',
+      },
+    ]);
+  });
+
+  it('leaves out links to another sheet of the same name', async () => {
+    const {catalog} = await scanTestCatalog({
+      'a/Map.md': '',
+      'b/Map.md': '',
+      'b/X.md': '[[Map]]',
+      'b/Y.md': '[map](../a/Map.md)',
+    });
+
+    expect(await catalog.listBacklinks('a/Map.md')).toMatchObject([
+      {fromPath: 'b/Y.md'},
+    ]);
+  });
+
+  it('forgets a link that a save removed', async () => {
+    const {catalog, saveSheet} = await scanTestCatalog({
+      'A.md': '[[B]]',
+      'B.md': '',
+    });
+
+    await saveSheet('A.md', 'No link.');
+
+    expect(await catalog.listBacklinks('B.md')).toEqual([]);
+  });
+});
+
+it.each([
+  ['CAT.png', 'b/assets/cat.png'],
+  ['a/cat.png', 'a/cat.png'],
+  ['dog.png', null],
+])('finds the attachment %s at %s', async (fileName, expectedPath) => {
+  const {catalog} = await scanTestCatalog({
+    'a/cat.png': '',
+    'b/assets/cat.png': '',
+  });
+
+  expect(catalog.findAttachment(fileName, 'b/Note.md')).toBe(expectedPath);
+});

@@ -1,0 +1,316 @@
+import {FolderAccess} from '../../../src/files/errors';
+import {FILE_CALL_TIMEOUT} from '../../../src/files/indexing/timed_files';
+import {MAX_SHEET_SIZE} from '../../../src/utils/limits';
+import {openTestCatalog, scanTestCatalog} from '../../support/catalog';
+
+function failCalls(libraryFiles, failingMethod, failingPath) {
+  libraryFiles.setInterceptor(({method, path}) => {
+    if (method === failingMethod && path === failingPath) {
+      throw new Error('EIO');
+    }
+  });
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('a first scan', () => {
+  it('describes each sheet', async () => {
+    const {catalog} = await scanTestCatalog({
+      'Novel/One.md': '\ufeffThe **ferry** left. It was six. #draft\r\n',
+    });
+
+    expect(catalog.getSheet('Novel/One.md')).toMatchObject({
+      name: 'One',
+      groupPath: 'Novel',
+      status: 'indexed',
+      lineEnding: 'CRLF',
+      hasBOM: true,
+      tags: ['draft'],
+      wordCount: 7,
+    });
+  });
+
+  it('lists both extensions in any case, and nothing hidden', async () => {
+    const {listPaths} = await scanTestCatalog({
+      'NOTES.MD': '',
+      'draft.markdown': '',
+      'todo.txt': '',
+      '.hidden.md': '',
+      '.git/README.md': '',
+    });
+
+    expect(listPaths()).toEqual(['NOTES.MD', 'draft.markdown']);
+  });
+
+  it('reads the newest sheet first', async () => {
+    const {catalog, libraryFiles, listCalls} = await openTestCatalog({});
+    libraryFiles.setFile('a.md', '').modifiedAt = 2000;
+    libraryFiles.setFile('b.md', '').modifiedAt = 3000;
+    libraryFiles.setFile('c.md', '').modifiedAt = 1000;
+
+    await catalog.scanLibrary();
+
+    expect(listCalls('readFile')).toEqual(['b.md', 'a.md', 'c.md']);
+  });
+
+  it('indexes 499 sheets while one never finishes reading', async () => {
+    const paths = Array.from({length: 500}, (_, index) => `${index}.md`);
+    const {catalog, holdNextCall, waitUntil} = await openTestCatalog(
+      Object.fromEntries(paths.map(path => [path, 'text'])),
+    );
+    holdNextCall('readFile', '250.md');
+
+    catalog.scanLibrary();
+    await waitUntil(() => catalog.indexProgress?.indexedCount === 499);
+
+    expect(catalog.sheets).toHaveLength(500);
+    expect(catalog.sheets.filter(row => row.status !== 'indexed')).toEqual([
+      expect.objectContaining({path: '250.md', status: 'pending'}),
+    ]);
+  });
+
+  it('gives up on a read after the timeout', async () => {
+    jest.useFakeTimers();
+    const {catalog, holdNextCall} = await openTestCatalog({'a.md': 'text'});
+    holdNextCall('readFile', 'a.md');
+
+    catalog.scanLibrary();
+    await jest.advanceTimersByTimeAsync(FILE_CALL_TIMEOUT + 1000);
+
+    expect(catalog.getSheet('a.md').status).toBe('unreadable');
+    expect(catalog.scanStatus).toBe('idle');
+  });
+
+  it('marks bytes that are not text', async () => {
+    const {catalog} = await scanTestCatalog({
+      'a.md': Uint8Array.of(0x6e, 0x61, 0xef, 0x76, 0x65),
+    });
+
+    expect(catalog.getSheet('a.md').status).toBe('invalidText');
+  });
+
+  it('lists a sheet past the size limit without reading it', async () => {
+    const {catalog, listCalls} = await scanTestCatalog({
+      'a.md': new Uint8Array(MAX_SHEET_SIZE + 1),
+    });
+
+    expect(catalog.getSheet('a.md').status).toBe('tooLarge');
+    expect(listCalls('readFile')).toEqual([]);
+  });
+
+  it('does not download a placeholder', async () => {
+    const {catalog, libraryFiles, listCalls} = await openTestCatalog({});
+    libraryFiles.setPlaceholder('Plan.md', 'text');
+
+    await catalog.scanLibrary();
+
+    expect(catalog.getSheet('Plan.md').status).toBe('notDownloaded');
+    expect(listCalls('readFile')).toEqual([]);
+  });
+
+  it('names the depth limit', async () => {
+    const {catalog, listPaths} = await scanTestCatalog({
+      [`${'d/'.repeat(32)}a.md`]: '',
+      [`${'d/'.repeat(33)}b.md`]: '',
+    });
+
+    expect(listPaths()).toEqual([`${'d/'.repeat(32)}a.md`]);
+    expect(catalog.limitMessage).toBe(
+      'Groups more than 32 levels deep aren’t shown.',
+    );
+  });
+
+  it('names the limit on the number of sheets', async () => {
+    const {catalog, libraryFiles} = await openTestCatalog({});
+    libraryFiles.listDirectory = async () =>
+      Array.from({length: 50001}, (_, index) => ({
+        name: `${index}.md`,
+        size: 1,
+        modifiedAt: 1,
+        createdAt: null,
+        isDownloaded: false,
+      }));
+
+    await catalog.scanLibrary();
+
+    expect(catalog.sheets.length).toBe(50000);
+    expect(catalog.limitMessage).toContain('more than 50,000 sheets');
+  });
+
+  it('answers many concurrent calls with two listings', async () => {
+    const {catalog, listCalls} = await openTestCatalog({'a.md': ''});
+
+    await Promise.all([1, 2, 3, 4].map(() => catalog.scanLibrary()));
+
+    expect(listCalls('listDirectory')).toEqual(['', '']);
+    expect(listCalls('readFile')).toEqual(['a.md']);
+  });
+
+  it('stops when the catalog closes', async () => {
+    const {catalog, holdNextCall, listCalls, errors} = await openTestCatalog({
+      'a.md': '',
+    });
+    const heldListing = holdNextCall('listDirectory', '');
+    const scan = catalog.scanLibrary();
+    const {releaseCall} = await heldListing;
+
+    catalog.closeCatalog();
+    releaseCall();
+    await scan;
+
+    expect([catalog.sheets, listCalls('readFile'), errors]).toEqual([
+      [],
+      [],
+      [],
+    ]);
+  });
+});
+
+describe('a relaunch', () => {
+  it('shows the stored rows and groups before any scan', async () => {
+    const {catalog, reopenCatalog} = await scanTestCatalog({
+      'Novel/a.md': 'One. #zebra #apple/pie',
+    });
+    const {sheets, groups} = catalog;
+
+    await reopenCatalog();
+
+    expect([catalog.sheets, catalog.groups]).toEqual([sheets, groups]);
+  });
+
+  it('reads only the changed file', async () => {
+    const {catalog, libraryFiles, reopenCatalog, listCalls} =
+      await scanTestCatalog({'a.md': 'one', 'b.md': 'two'});
+    libraryFiles.setFile('b.md', 'three words now');
+    libraryFiles.calls.length = 0;
+
+    await reopenCatalog();
+    await catalog.scanLibrary();
+
+    expect(listCalls('readFile')).toEqual(['b.md']);
+    expect(catalog.getSheet('b.md').wordCount).toBe(3);
+  });
+
+  it('empties the index for another library, and keeps user data', async () => {
+    const {catalog, database, reopenCatalog} = await scanTestCatalog({
+      'a.md': '',
+    });
+    await database.execute('CREATE TABLE goals AS SELECT 7 AS target', []);
+
+    await reopenCatalog('another library');
+
+    expect(catalog.sheets).toEqual([]);
+    expect(await database.execute('SELECT * FROM goals', [])).toEqual([
+      {target: 7},
+    ]);
+  });
+});
+
+describe('a rescan', () => {
+  it('hands over the text of sheets that are gone', async () => {
+    const {catalog, libraryFiles, removedSheets, listPaths} =
+      await scanTestCatalog({'Old/a.md': '# Gone', 'b.md': ''});
+    libraryFiles.removeItem('Old');
+
+    await catalog.scanLibrary();
+
+    expect(removedSheets).toEqual([{path: 'Old/a.md', text: '# Gone'}]);
+    expect([listPaths(), catalog.groups]).toEqual([['b.md'], []]);
+  });
+
+  it('keeps a sheet that is absent from only one listing', async () => {
+    const {catalog, libraryFiles, holdNextCall, listPaths} =
+      await scanTestCatalog({'a.md': 'one'});
+    libraryFiles.removeItem('a.md');
+    const heldListing = holdNextCall('listDirectory', '');
+    const scan = catalog.scanLibrary();
+
+    const {releaseCall} = await heldListing;
+    libraryFiles.setFile('a.md', 'two');
+    releaseCall();
+    await scan;
+
+    expect(listPaths()).toEqual(['a.md']);
+  });
+
+  it('prunes nothing in a directory that fails to list', async () => {
+    const {catalog, libraryFiles, listPaths, errors} = await scanTestCatalog({
+      'Novel/Part/a.md': '',
+    });
+    failCalls(libraryFiles, 'listDirectory', 'Novel');
+
+    await catalog.scanLibrary();
+
+    expect(listPaths()).toEqual(['Novel/Part/a.md']);
+    expect([catalog.scanStatus, errors]).toEqual([
+      'failed',
+      [new Error('EIO')],
+    ]);
+  });
+
+  it('reports lost access and keeps the rows', async () => {
+    const {catalog, libraryFiles, listPaths, errors} = await scanTestCatalog({
+      'a.md': '',
+    });
+    libraryFiles.setAccessible(false);
+
+    await catalog.scanLibrary();
+
+    expect(errors).toEqual([expect.any(FolderAccess)]);
+    expect(listPaths()).toEqual(['a.md']);
+  });
+
+  it('retries a sheet that was unreadable', async () => {
+    const {catalog, libraryFiles} = await openTestCatalog({'a.md': 'one'});
+    failCalls(libraryFiles, 'readFile', 'a.md');
+    await catalog.scanLibrary();
+    const firstStatus = catalog.getSheet('a.md').status;
+    libraryFiles.setInterceptor(null);
+
+    await catalog.scanLibrary();
+
+    expect([firstStatus, catalog.getSheet('a.md').status]).toEqual([
+      'unreadable',
+      'indexed',
+    ]);
+  });
+
+  it('keeps the first seen date where the system has no creation time', async () => {
+    const {catalog, libraryFiles} = await openTestCatalog({});
+    const file = libraryFiles.setFile('a.md', 'one');
+    Object.assign(file, {createdAt: null, modifiedAt: 1000});
+    await catalog.scanLibrary();
+    file.modifiedAt = 2000;
+
+    await catalog.scanLibrary();
+
+    expect(catalog.getSheet('a.md')).toMatchObject({
+      createdAt: 1000,
+      modifiedAt: 2000,
+    });
+  });
+});
+
+describe('scanGroup', () => {
+  it('lists the group and only its new subgroups', async () => {
+    const {catalog, libraryFiles, listCalls, listPaths} = await scanTestCatalog(
+      {'Novel/Old/a.md': ''},
+    );
+    libraryFiles.setFile('Novel/New/b.md', '');
+    libraryFiles.calls.length = 0;
+
+    await catalog.scanGroup('Novel');
+
+    expect(listCalls('listDirectory')).toEqual(['Novel', 'Novel/New']);
+    expect(listPaths()).toEqual(['Novel/New/b.md', 'Novel/Old/a.md']);
+  });
+
+  it('removes a group that is gone', async () => {
+    const {catalog, libraryFiles} = await scanTestCatalog({'Novel/a.md': ''});
+    libraryFiles.removeItem('Novel');
+
+    await catalog.scanGroup('Novel');
+
+    expect([catalog.groups, catalog.sheets]).toEqual([[], []]);
+  });
+});
