@@ -1,0 +1,38 @@
+import {isolateHistory} from '@codemirror/commands';
+import {Transaction} from '@codemirror/state';
+
+const COMPOSITION_POLL_INTERVAL = 50;
+
+function waitForInterval(interval) {
+  return new Promise(resolve => setTimeout(resolve, interval));
+}
+
+// Handles the `applyChanges` request.
+export async function applyHostChanges(
+  {documents, workspace},
+  {documentId, expectedRevision, changes, isUndoable},
+) {
+  const record = documents.getRecord(documentId);
+  const isCurrent = () =>
+    documents.isRecordOpen(record) && record.revision === expectedRevision;
+  const isComposing = () =>
+    record === workspace.getShownRecord() &&
+    workspace.getViews().some(view => view.composing);
+
+  // Further typing ends the wait with a refusal, so the host can keep saving.
+  while (!isUndoable && isCurrent() && isComposing()) {
+    await waitForInterval(COMPOSITION_POLL_INTERVAL);
+  }
+  if (!isCurrent() || (isUndoable && record.state.readOnly)) {
+    return {isApplied: false};
+  }
+  workspace.updateRecord(record, {
+    changes,
+    annotations: isUndoable
+      ? isolateHistory.of('full')
+      : Transaction.addToHistory.of(false),
+    // A reload must match the file exactly, so no input filter may rewrite it.
+    filter: Boolean(isUndoable),
+  });
+  return {isApplied: true};
+}

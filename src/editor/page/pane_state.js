@@ -1,0 +1,59 @@
+import {Compartment, EditorState} from '@codemirror/state';
+import {EditorView} from '@codemirror/view';
+import {documentContext} from './context';
+import {inputExtensions, readOnlyExtensions} from './input';
+import {markdownSupport} from './language';
+import {
+  createFoldEffects,
+  formattedExtensions,
+  rawExtensions,
+  sharedExtensions,
+} from './rendering';
+
+const viewCompartment = new Compartment();
+
+function createClassExtension(className) {
+  return EditorView.editorAttributes.of({class: className});
+}
+
+const RAW_PANE = [rawExtensions, createClassExtension('pane-raw')];
+const FORMATTED_PANE = [
+  formattedExtensions,
+  createClassExtension('pane-formatted'),
+];
+
+function getViewExtensions({view}) {
+  return [view === 'raw' ? RAW_PANE : FORMATTED_PANE];
+}
+
+export function createViewOptionsEffect(viewOptions) {
+  return viewCompartment.reconfigure(getViewExtensions(viewOptions));
+}
+
+// Creates the state of one pane. `context` is the value of documentContext.
+export function createPaneState({
+  context,
+  text,
+  selection,
+  foldedHeadingOffsets,
+  isReadOnly,
+  viewOptions,
+  extensions,
+}) {
+  const state = EditorState.create({
+    doc: text,
+    selection,
+    extensions: [
+      documentContext.of(context),
+      extensions,
+      isReadOnly ? readOnlyExtensions : [],
+      inputExtensions,
+      markdownSupport,
+      sharedExtensions,
+      viewCompartment.of(getViewExtensions(viewOptions)),
+      EditorView.lineWrapping,
+    ],
+  });
+  return state.update({effects: createFoldEffects(state, foldedHeadingOffsets)})
+    .state;
+}
