@@ -140,7 +140,7 @@
 
 .system-menu button + button,
 .system-menu-title + button {
-  box-shadow: inset 0 0.5px var(--separator);
+  box-shadow: inset 0 1px var(--separator);
 }
 
 .system-menu button[data-style='parent'] {
@@ -180,7 +180,7 @@
 
 .system-toast {
   position: fixed;
-  z-index: 100001;
+  z-index: 99999;
   inset: auto 0 96px;
   width: fit-content;
   max-width: min(420px, 100% - 48px);

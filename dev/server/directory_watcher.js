@@ -18,7 +18,13 @@ function readIfAvailable(readValue) {
 
 function getSignature(absolutePath) {
   const stats = readIfAvailable(() => fs.lstatSync(absolutePath));
-  return stats ? `${stats.ino}:${stats.size}:${stats.ctimeMs}` : 'missing';
+  if (!stats) {
+    return 'missing';
+  }
+  // A directory's times change with its entries, which are reported separately.
+  return stats.isDirectory()
+    ? `${stats.ino}`
+    : `${stats.ino}:${stats.size}:${stats.ctimeMs}`;
 }
 
 // Calls `listener` after changes under `rootDirectory` other than those passed to
@@ -39,6 +45,14 @@ function createDirectoryWatcher(rootDirectory, listener) {
     }
   }
 
+  function isExternalChange(absolutePath) {
+    if (ignoredSignatures.get(absolutePath) === getSignature(absolutePath)) {
+      return false;
+    }
+    const parentDirectory = path.dirname(absolutePath);
+    return fs.existsSync(parentDirectory) || isExternalChange(parentDirectory);
+  }
+
   function processChanges() {
     const absolutePaths = [...changedPaths];
     changedPaths.clear();
@@ -51,11 +65,7 @@ function createDirectoryWatcher(rootDirectory, listener) {
         watchDirectory(absolutePath);
       }
     }
-    const hasExternalChange = absolutePaths.some(
-      absolutePath =>
-        ignoredSignatures.get(absolutePath) !== getSignature(absolutePath),
-    );
-    if (hasExternalChange) {
+    if (absolutePaths.some(isExternalChange)) {
       listener();
     }
   }

@@ -24,17 +24,11 @@ function Dialog({title, message, buttons, appearance, onClose}) {
   const messageId = useId();
   const {layout, orderedButtons} = arrangeButtons(buttons);
 
-  // close() returns the focus to the element that had it.
-  function closeDialog(buttonId) {
-    dialogRef.current.close();
-    onClose(buttonId);
-  }
-
   useLayoutEffect(() => {
     dialogRef.current.showModal();
     dialogRef.current.focus();
   }, []);
-  useLayoutEffect(() => interceptKeys({Escape: () => closeDialog(null)}));
+  useLayoutEffect(() => interceptKeys({Escape: () => onClose(null)}));
 
   return (
     <dialog
@@ -45,16 +39,14 @@ function Dialog({title, message, buttons, appearance, onClose}) {
       aria-label={title}
       aria-describedby={messageId}
       tabIndex={-1}
-      onClick={event =>
-        event.target === dialogRef.current && closeDialog(null)
-      }>
+      onClick={event => event.target === dialogRef.current && onClose(null)}>
       <header>
         <h2>{title}</h2>
         {message ? <p id={messageId}>{message}</p> : null}
       </header>
       <footer data-layout={layout}>
         {orderedButtons.map(({id, label, style}) => (
-          <button key={id} data-style={style} onClick={() => closeDialog(id)}>
+          <button key={id} data-style={style} onClick={() => onClose(id)}>
             {label}
           </button>
         ))}
@@ -64,6 +56,9 @@ function Dialog({title, message, buttons, appearance, onClose}) {
 }
 
 function presentDialog({title, message, buttons}) {
+  const {activeElement} = document;
+  const focusedElement =
+    activeElement.contentDocument?.activeElement ?? activeElement;
   return new Promise(resolve => {
     const removeOverlay = mountOverlay(
       <Dialog
@@ -73,6 +68,7 @@ function presentDialog({title, message, buttons}) {
         appearance={getAppAppearance()}
         onClose={buttonId => {
           removeOverlay();
+          focusedElement.focus({preventScroll: true});
           resolve(buttonId);
         }}
       />,
