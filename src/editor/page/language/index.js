@@ -1,0 +1,22 @@
+import {markdownLanguage} from '@codemirror/lang-markdown';
+import {Language, languageDataProp} from '@codemirror/language';
+import {lezerParser} from '../../../markdown/lezer_parser';
+import {CompleteParser} from './complete_parser';
+import {createInlineParser, deferInlineParsing} from './deferred_inline';
+
+// lang-markdown's commands recognize a Markdown document by this facet.
+const {data} = markdownLanguage;
+const dialectParser = lezerParser.configure({
+  props: [languageDataProp.add({Document: data})],
+});
+
+export const inlineParser = createInlineParser(dialectParser);
+
+// `syntaxTree(state)` always spans the whole document. Entering a Paragraph
+// parses its inline content, so a walk of the whole tree should skip them.
+export const markdownSupport = new Language(
+  data,
+  new CompleteParser(deferInlineParsing(dialectParser)),
+  [],
+  'markdown',
+);

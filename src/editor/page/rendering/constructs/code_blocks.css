@@ -1,0 +1,95 @@
+:root {
+  --code-keyword: #9c2a7c;
+  --code-constant: #1f56b3;
+  --code-name: #0b6470;
+}
+:root.is-dark {
+  --code-keyword: #eda0d8;
+  --code-constant: #8ab8f5;
+  --code-name: #74cfd8;
+}
+
+.cm-editor .cm-line.md-code {
+  --panel-indent: calc(var(--indent, 0) * var(--font-size));
+  position: relative;
+  z-index: 0;
+  padding-inline: calc(var(--panel-indent) + 12px) 12px;
+  color: var(--color-code-text, var(--color-text));
+  font-family: var(--font-mono);
+  font-size: 0.8em;
+  font-style: normal;
+  font-variant-ligatures: none;
+  line-height: 1.55;
+}
+.md-code::before {
+  content: '';
+  position: absolute;
+  z-index: -1;
+  inset-block: 0;
+  inset-inline: var(--panel-indent) 0;
+  background: var(--color-code);
+}
+.md-code .md-prefix {
+  margin-inline: calc(var(--panel-indent) * -1 - 12px) 12px;
+}
+.cm-editor .cm-line.md-code-first {
+  padding-top: 8px;
+}
+.cm-editor .cm-line.md-code-last {
+  padding-bottom: 8px;
+}
+.md-code-first::before {
+  border-top-left-radius: 10px;
+  border-top-right-radius: 10px;
+}
+.md-code-last::before {
+  border-bottom-left-radius: 10px;
+  border-bottom-right-radius: 10px;
+}
+
+/* A fence doubles as the panel's padding, at one height whether shown or not. */
+.cm-editor .cm-line.md-code-fence {
+  padding-block: 0;
+  font-size: 0.7em;
+  line-height: 1.1;
+}
+.cm-editor .cm-line.md-code-fence.md-code-labeled {
+  padding-block: 8px 4px;
+}
+.md-code-language {
+  color: var(--color-secondary-text);
+  font-family: var(--font-heading);
+  font-weight: 500;
+  line-height: 1;
+}
+
+.cm-editor .cm-line.md-front-matter {
+  font-family: var(--font-heading);
+  font-size: 0.76em;
+}
+.cm-editor .cm-line.md-front-matter.md-code-fence {
+  line-height: 0.65;
+}
+.md-front-matter-key {
+  color: var(--color-secondary-text);
+}
+
+.code-keyword {
+  color: var(--code-keyword);
+}
+.code-string {
+  color: var(--color-success);
+}
+.code-constant {
+  color: var(--code-constant);
+}
+.code-name {
+  color: var(--code-name);
+}
+.code-comment {
+  color: var(--color-secondary-text);
+  font-style: italic;
+}
+.code-deleted {
+  color: var(--color-danger);
+}

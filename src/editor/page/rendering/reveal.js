@@ -1,0 +1,105 @@
+import {StateEffect, StateField} from '@codemirror/state';
+import {ViewPlugin} from '@codemirror/view';
+
+const setInputState = StateEffect.define();
+
+// Selection handles send the page no pointer events. Their drag shows as a
+// series of selections that keep one end.
+function isSelectionDrag(transaction) {
+  const previous = transaction.startState.selection.main;
+  const next = transaction.newSelection.main;
+  return (
+    transaction.isUserEvent('select') &&
+    !transaction.isUserEvent('select.search') &&
+    !previous.empty &&
+    !next.empty &&
+    (previous.from === next.from || previous.to === next.to)
+  );
+}
+
+const revealField = StateField.define({
+  create: () => ({hasFocus: false, isMouseDown: false, range: null}),
+
+  update(value, transaction) {
+    const effect = transaction.effects.find(item => item.is(setInputState));
+    if (!effect && !transaction.selection && !transaction.docChanged) {
+      return value;
+    }
+    const next = {...value, ...effect?.value};
+    const isFrozen = next.isMouseDown || isSelectionDrag(transaction);
+    if (isFrozen && !transaction.docChanged) {
+      return next;
+    }
+    // A match must be visible although the find field has the focus.
+    const isRevealing =
+      next.hasFocus || transaction.isUserEvent('select.search');
+    return {...next, range: isRevealing ? transaction.newSelection.main : null};
+  },
+});
+
+const inputStatePlugin = ViewPlugin.define(view => {
+  let isDestroyed = false;
+  let isMouseDown = false;
+
+  function dispatchInputState() {
+    const previous = !isDestroyed && view.state.field(revealField);
+    const hasFocus = view.root.activeElement === view.contentDOM;
+    if (
+      previous &&
+      (previous.hasFocus !== hasFocus || previous.isMouseDown !== isMouseDown)
+    ) {
+      view.dispatch({effects: setInputState.of({hasFocus, isMouseDown})});
+    }
+  }
+
+  // Focus can change during a view update, which allows no dispatch.
+  function scheduleInputState() {
+    queueMicrotask(dispatchInputState);
+  }
+
+  function handleMouseEvent(event) {
+    isMouseDown =
+      event.type === 'mousedown' && event.button === 0 && !event.ctrlKey;
+    scheduleInputState();
+  }
+
+  const listeners = [
+    [view.contentDOM, 'focus', scheduleInputState],
+    [view.contentDOM, 'blur', scheduleInputState],
+    [view.contentDOM, 'mousedown', handleMouseEvent],
+    [view.contentDOM, 'keydown', handleMouseEvent],
+    [document, 'mouseup', handleMouseEvent],
+    [document, 'dragend', handleMouseEvent],
+  ];
+  for (const [target, type, listener] of listeners) {
+    target.addEventListener(type, listener, true);
+  }
+  scheduleInputState();
+
+  return {
+    destroy() {
+      isDestroyed = true;
+      for (const [target, type, listener] of listeners) {
+        target.removeEventListener(type, listener, true);
+      }
+    },
+  };
+});
+
+// Returns the selection range whose markup shows, or null.
+export function getRevealedRange(state) {
+  return state.field(revealField).range;
+}
+
+export function areRangesTouching(firstRange, secondRange) {
+  return firstRange.from <= secondRange.to && firstRange.to >= secondRange.from;
+}
+
+export function hasEndInside(selectionRange, {from, to}) {
+  return (
+    (selectionRange.from > from && selectionRange.from < to) ||
+    (selectionRange.to > from && selectionRange.to < to)
+  );
+}
+
+export const markupReveal = [revealField, inputStatePlugin];
