@@ -27,7 +27,7 @@ const sharedOptions = {
   transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
   transformIgnorePatterns: [
     `/node_modules/(?!(.*/node_modules/)?(${TRANSFORMED_PACKAGES.join('|')})/)`,
-    '/generated/',
+    '<rootDir>/generated/',
   ],
 };
 
