@@ -29,25 +29,31 @@ export function createNameTable(paths) {
 }
 
 // Lower is better: a match that starts a word, then an early one, then a short name.
-function getNameCost(foldedName, term) {
-  const position = foldedName.indexOf(term);
+function getNameCost(foldedName, position) {
   const startsWord =
     position === 0 || SEPARATOR_PATTERN.test(foldedName[position - 1]);
   const positionCost = startsWord ? position : NAME_LENGTH_BOUND + position;
   return positionCost * NAME_LENGTH_BOUND + foldedName.length;
 }
 
+function hasEveryTerm(foldedName, terms) {
+  return terms.every(term => foldedName.includes(term));
+}
+
 // The paths of the `limit` best names that contain every term.
 export function findNamesWithTerms({paths, foldedNames}, terms, limit) {
-  const [firstTerm, ...otherTerms] = terms;
+  const [firstTerm] = terms;
   const sortKeys = [];
+  let prefixMatchCount = 0;
   for (let index = 0; index < foldedNames.length; index++) {
     const foldedName = foldedNames[index];
-    if (
-      foldedName.includes(firstTerm) &&
-      otherTerms.every(term => foldedName.includes(term))
-    ) {
-      sortKeys.push(getNameCost(foldedName, firstTerm) * paths.length + index);
+    const position = foldedName.indexOf(firstTerm);
+    // Once `limit` names start with the term, no other name can be among the best.
+    const canRank =
+      position === 0 || (position > 0 && prefixMatchCount < limit);
+    if (canRank && (terms.length === 1 || hasEveryTerm(foldedName, terms))) {
+      prefixMatchCount += position === 0 ? 1 : 0;
+      sortKeys.push(getNameCost(foldedName, position) * paths.length + index);
     }
   }
   // A typed array sorts natively; a comparator costs a call per comparison.
@@ -118,30 +124,23 @@ function toSourceMatch({path, foldedRanges}) {
   };
 }
 
-// The best `{path, ranges}` for `query`: literal matches, then near misses.
+// The best `{path, ranges}` for `query`: literal matches, or else near misses.
 export function matchNames(nameTable, query) {
   const terms = parseQueryTerms(query);
   if (terms.length === 0) {
     return [];
   }
   const paths = findNamesWithTerms(nameTable, terms, MAX_NAME_MATCH_COUNT);
-  const literalMatches = paths.map(path => ({
-    path,
-    ranges: findTermRanges(getSheetName(path), terms),
-  }));
-  if (paths.length === MAX_NAME_MATCH_COUNT) {
-    return literalMatches;
+  if (paths.length > 0) {
+    return paths.map(path => ({
+      path,
+      ranges: findTermRanges(getSheetName(path), terms),
+    }));
   }
-  let nearMatches = findNamesWithTypos(nameTable, terms).filter(
-    match => !paths.includes(match.path),
-  );
-  if (paths.length === 0 && nearMatches.length === 0) {
-    nearMatches = findNamesWithSubsequence(nameTable, terms);
-  }
-  return [
-    ...literalMatches,
-    ...nearMatches
-      .slice(0, MAX_NAME_MATCH_COUNT - paths.length)
-      .map(toSourceMatch),
-  ];
+  const typoMatches = findNamesWithTypos(nameTable, terms);
+  const nearMatches =
+    typoMatches.length > 0
+      ? typoMatches
+      : findNamesWithSubsequence(nameTable, terms);
+  return nearMatches.slice(0, MAX_NAME_MATCH_COUNT).map(toSourceMatch);
 }

@@ -70,9 +70,9 @@ describe('a first scan', () => {
   });
 
   it('gives up on a read after the timeout', async () => {
-    jest.useFakeTimers();
     const {catalog, holdNextCall} = await openTestCatalog({'a.md': 'text'});
     holdNextCall('readFile', 'a.md');
+    jest.useFakeTimers();
 
     catalog.scanLibrary();
     await jest.advanceTimersByTimeAsync(FILE_CALL_TIMEOUT + 1000);
