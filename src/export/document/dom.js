@@ -1,0 +1,42 @@
+import {Element, isText, Text} from 'domhandler';
+import {DomUtils} from 'htmlparser2';
+
+const HEADING_TAG_PATTERN = /^h[1-6]$/;
+
+// `children` holds nodes and strings.
+export function createElement(tagName, attributes = {}, children = []) {
+  const element = new Element(tagName, attributes);
+  for (const child of children) {
+    DomUtils.appendChild(
+      element,
+      typeof child === 'string' ? new Text(child) : child,
+    );
+  }
+  return element;
+}
+
+export function findElements(nodes, isMatch) {
+  return DomUtils.findAll(isMatch, nodes);
+}
+
+export function isHeading(node) {
+  return HEADING_TAG_PATTERN.test(node.name ?? '');
+}
+
+export function hasClass(node, className) {
+  return node.attribs?.class === className;
+}
+
+export function isBlankText(node) {
+  return isText(node) && node.data.trim() === '';
+}
+
+export function getContentChildren(element) {
+  return element.children.filter(child => !isBlankText(child));
+}
+
+// Returns null unless `text` is an integer from `minimum` to `maximum`.
+export function parseBoundedInteger(text, minimum, maximum) {
+  const value = /^\d+$/.test(text ?? '') ? Number(text) : NaN;
+  return value >= minimum && value <= maximum ? value : null;
+}

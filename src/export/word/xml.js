@@ -1,0 +1,78 @@
+import {DOMImplementation, XMLSerializer} from '@xmldom/xmldom';
+
+const XML_DECLARATION =
+  '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+const CONTENT_MARKER = 'content';
+
+// XML 1.0 has no way to write these control characters and noncharacters. A lone
+// surrogate needs no filter: UTF-8 encoding replaces it.
+// eslint-disable-next-line no-control-regex
+const ILLEGAL_CHARACTER_PATTERN = /[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
+
+export const SCHEMA_ROOT = 'http://schemas.openxmlformats.org';
+export const RELATIONSHIP_NAMESPACE = `${SCHEMA_ROOT}/officeDocument/2006/relationships`;
+export const WORD_NAMESPACES = {
+  'xmlns:w': `${SCHEMA_ROOT}/wordprocessingml/2006/main`,
+  'xmlns:r': RELATIONSHIP_NAMESPACE,
+  'xmlns:wp': `${SCHEMA_ROOT}/drawingml/2006/wordprocessingDrawing`,
+  'xmlns:a': `${SCHEMA_ROOT}/drawingml/2006/main`,
+  'xmlns:pic': `${SCHEMA_ROOT}/drawingml/2006/picture`,
+};
+
+const xmlDocument = new DOMImplementation().createDocument(null, '');
+const serializer = new XMLSerializer();
+
+function removeIllegalCharacters(text) {
+  return text.replace(ILLEGAL_CHARACTER_PATTERN, '');
+}
+
+// Skips undefined attributes and falsy children. A string child is text.
+export function createXml(tagName, attributes = {}, children = []) {
+  const element = xmlDocument.createElement(tagName);
+  for (const name in attributes) {
+    if (attributes[name] !== undefined) {
+      element.setAttribute(
+        name,
+        removeIllegalCharacters(String(attributes[name])),
+      );
+    }
+  }
+  for (const child of children) {
+    if (child) {
+      element.appendChild(
+        typeof child === 'string'
+          ? xmlDocument.createTextNode(removeIllegalCharacters(child))
+          : child,
+      );
+    }
+  }
+  return element;
+}
+
+export function createValueXml(tagName, value) {
+  return createXml(tagName, {'w:val': value});
+}
+
+// Returns null when no child is truthy.
+export function createOptionalXml(tagName, children) {
+  return children.some(Boolean) ? createXml(tagName, {}, children) : null;
+}
+
+export function serializeXml(element) {
+  return serializer.serializeToString(element);
+}
+
+export function serializePart(rootElement) {
+  return XML_DECLARATION + serializeXml(rootElement);
+}
+
+// Returns the text before and after the children of `createRoot(children)`, so
+// that a long part can be written a block at a time.
+export function serializePartEnds(createRoot) {
+  const marker = xmlDocument.createComment(CONTENT_MARKER);
+  return serializePart(createRoot([marker])).split(serializeXml(marker));
+}
+
+export function formatColor(color) {
+  return color.slice(1);
+}
