@@ -84,9 +84,14 @@ function addBlock(totals, {heading}, {text, tags, links}) {
   totals.sentenceCount += findSentenceRanges(blockText).length;
 }
 
+function normalizeText(sourceText) {
+  const text = sourceText.replace(/^\ufeff/, '');
+  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+}
+
 // Yields wherever the work can pause, and returns the analysis.
 function* runAnalysis(sourceText) {
-  const text = sourceText.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
+  const text = normalizeText(sourceText);
   const range = findFrontMatter(text);
   const yamlText = range ? text.slice(range.contentFrom, range.contentTo) : '';
 

@@ -10,6 +10,8 @@ const PERCENT_SIGN = 37;
 const LESS_THAN_SIGN = 60;
 const HTML_OPENING_MARK = '<!--';
 const HTML_CLOSING_MARK = '-->';
+// Bounds a scan of the paragraph that repeats for each of its `%%` lines.
+const MAX_INTERRUPTED_PARAGRAPH_LENGTH = 10000;
 
 // The index after the first `%%` at or after `index`, or -1.
 function findMarkEnd(text, index) {
@@ -30,9 +32,12 @@ function opensCommentBlock(lineText) {
   return lineText.startsWith(MARK) && findInlineCommentEnd(lineText, 0) < 0;
 }
 
-// A line that closes a comment of the preceding paragraph opens no block.
-function hasOpenComment(paragraphText) {
-  return paragraphText.split(MARK).length % 2 === 0;
+// A line that closes a comment of the paragraph before it opens no block.
+function canInterruptParagraph(paragraphText) {
+  return (
+    paragraphText.length <= MAX_INTERRUPTED_PARAGRAPH_LENGTH &&
+    paragraphText.split(MARK).length % 2 === 1
+  );
 }
 
 function tokenizeInlineComment(state, isSilent) {
@@ -58,7 +63,7 @@ function tokenizeCommentBlock(state, startLine, endLine, isSilent) {
     return false;
   }
   if (isSilent) {
-    return !hasOpenComment(
+    return canInterruptParagraph(
       state.src.slice(state.bMarks[state.line], state.bMarks[startLine]),
     );
   }
@@ -187,7 +192,7 @@ export const COMMENT_EXTENSION = {
       name: 'PercentCommentBlock',
       parse: parseCommentBlockNode,
       endLeaf: (context, line, leaf) =>
-        isCommentBlockStart(line) && !hasOpenComment(leaf.content),
+        isCommentBlockStart(line) && canInterruptParagraph(leaf.content),
     },
   ],
   parseInline: [

@@ -4,7 +4,7 @@ import installHighlights from 'markdown-it-mark';
 import {installComments} from './comments';
 import {installFrontMatter} from './front_matter';
 import {installImageLines} from './image_lines';
-import {getBlockLine, pushParagraphTokens} from './scanning';
+import {getBlockLine, matchFrom, pushParagraphTokens} from './scanning';
 import {installTableRows} from './table_rows';
 import {installTags} from './tags';
 import {installTaskBoxes} from './task_boxes';
@@ -12,6 +12,23 @@ import {installWikiLinks} from './wiki_links';
 
 // A list and its item add one level each.
 const MAX_LEVELS_PER_BLOCK = 2;
+// Every position at which an inline rule of the dialect can match.
+const INLINE_RULE_START_PATTERN = /[\n!#%&*:<=[\\\]_`~]/g;
+
+// Replaces markdown-it's `text` rule, which calls a function for each character
+// and takes a quarter of the parse time without a JIT.
+function tokenizeText(state, isSilent) {
+  const match = matchFrom(INLINE_RULE_START_PATTERN, state.src, state.pos);
+  const endIndex = Math.min(match?.index ?? state.posMax, state.posMax);
+  if (endIndex === state.pos) {
+    return false;
+  }
+  if (!isSilent) {
+    state.pending += state.src.slice(state.pos, endIndex);
+  }
+  state.pos = endIndex;
+  return true;
+}
 
 // markdown-it discards what is nested past `maxNesting`; this keeps it as text.
 function tokenizeDeeplyNestedLine(state, startLine) {
@@ -73,6 +90,7 @@ function installDefaultRenderers({core, renderer, utils: {escapeHtml}}) {
 export function createMarkdownIt() {
   const markdownIt = new MarkdownIt({html: true, linkify: true});
   markdownIt.block.ruler.before('table', 'too_deep', tokenizeDeeplyNestedLine);
+  markdownIt.inline.ruler.at('text', tokenizeText);
   return markdownIt
     .use(installFootnotes)
     .disable('footnote_inline')

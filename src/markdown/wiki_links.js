@@ -2,7 +2,8 @@ import {matchFrom} from './scanning';
 
 // `[[1]](url)` is a Markdown link whose text has brackets.
 const WIKI_LINK_PATTERN = /(!?\[\[)([^[\]\n]+)\]\](?!\()/y;
-export const LABELED_WIKI_LINK_PATTERN = /\[\[[^[\]|\n]*\|[^[\]|\n]*\]\]/;
+// In a table row, a pipe before a space separates the cells `[[` and `]]`.
+export const LABELED_WIKI_LINK_PATTERN = /\[\[[^[\]|\n]*\|(?! )[^[\]|\n]*\]\]/;
 // In a table the separator is escaped.
 const LABEL_SEPARATOR_PATTERN = /\\?\|/;
 const IMAGE_EXTENSION_PATTERN =
