@@ -6,6 +6,7 @@ import {FOOTNOTE_EXTENSION} from './footnotes';
 import {FRONT_MATTER_EXTENSION} from './front_matter';
 import {HIGHLIGHT_EXTENSION} from './highlights';
 import {IMAGE_LINE_EXTENSION} from './image_lines';
+import {LINK_TEXT_EXTENSION} from './link_text';
 import {TAG_EXTENSION} from './tags';
 import {WIKI_LINK_EXTENSION} from './wiki_links';
 
@@ -18,6 +19,8 @@ export const DIALECT_EXTENSIONS = [
   IMAGE_LINE_EXTENSION,
   TAG_EXTENSION,
   WIKI_LINK_EXTENSION,
+  // Last, so that footnote references and wiki links take their brackets first.
+  LINK_TEXT_EXTENSION,
 ];
 
 export const lezerParser = parser.configure(DIALECT_EXTENSIONS);

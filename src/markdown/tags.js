@@ -1,10 +1,9 @@
+import {isInLinkText} from './link_text';
 import {matchFrom} from './scanning';
 
 // Combining marks and zero-width joiners are parts of words in many scripts. A
 // mark directly after `#` forms the keycap emoji instead.
 const TAG_PATTERN = /#[\p{L}\p{N}_/-](?:[\p{L}\p{M}\p{N}_/-]|\u200c|\u200d)*/uy;
-// The rest of a link's text and the start of its destination or label.
-const LINK_TEXT_END_PATTERN = /(?:[^[\]]|\[[^[\]]{0,200}\]){0,500}\][([]/y;
 const NUMBER_SIGN = 35;
 
 // Drops empty segments: `a//b/` is `a/b`.
@@ -45,14 +44,6 @@ function tokenizeTag(state, isSilent) {
 
 export function installTags(markdownIt) {
   markdownIt.inline.ruler.before('link', 'tag', tokenizeTag);
-}
-
-// `hasOpenLink` alone is also true after a bracket that starts no link.
-function isInLinkText(context, index) {
-  return (
-    matchFrom(LINK_TEXT_END_PATTERN, context.text, index) !== null &&
-    context.hasOpenLink
-  );
 }
 
 function parseTagNode(context, characterCode, from) {

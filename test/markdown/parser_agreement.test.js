@@ -57,7 +57,7 @@ const LINK_FIXTURES = [
   ['[[]] [[ ]] [[|x]] [[a\nb]] \\[[c]] [[d', []],
   ['`[[a]]` %%[[b]]%% <!-- [[c]] -->', []],
   ['![[Plan]] ![[cat.png|300]]', ['Plan']],
-  ['[[1]](https://example.org)', []],
+  ['[[1]](a.md) [see [2] here](b.md)', ['a.md', 'b.md']],
   [
     '[a](b.md) [c](<d e.MD#f>) [g](../h%20i.markdown "t")',
     ['b.md', 'd e.MD#f', '../h%20i.markdown'],
