@@ -97,6 +97,13 @@ export function deferInlineParsing(parser) {
     },
   };
   return parser.configure({
-    parseBlock: [{name: 'DeferredParagraph', leaf: () => paragraphParser}],
+    // It claims every leaf block, so it must follow the last leaf parser.
+    parseBlock: [
+      {
+        name: 'DeferredParagraph',
+        leaf: () => paragraphParser,
+        after: 'TaskList',
+      },
+    ],
   });
 }

@@ -1,7 +1,7 @@
 import {markdownLanguage} from '@codemirror/lang-markdown';
 import {Language, languageDataProp} from '@codemirror/language';
 import {lezerParser} from '../../../markdown/lezer_parser';
-import {CompleteParser} from './complete_parser';
+import {DocumentParser} from './document_parser';
 import {createInlineParser, deferInlineParsing} from './deferred_inline';
 
 // lang-markdown's commands recognize a Markdown document by this facet.
@@ -16,7 +16,7 @@ export const inlineParser = createInlineParser(dialectParser);
 // parses its inline content, so a walk of the whole tree should skip them.
 export const markdownSupport = new Language(
   data,
-  new CompleteParser(deferInlineParsing(dialectParser)),
+  new DocumentParser(deferInlineParsing(dialectParser)),
   [],
   'markdown',
 );

@@ -40,7 +40,7 @@
 .md-prefix-quote::before {
   content: '';
   position: absolute;
-  inset-block: 0;
+  inset-block: 0 -0.5px;
   width: 3px;
   background: var(--color-quote, var(--color-accent));
 }
