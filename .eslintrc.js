@@ -60,7 +60,7 @@ module.exports = {
   overrides: [
     {
       // Code that Hermes runs.
-      files: ['index.js', 'src/**/*.js'],
+      files: ['./index.js', 'src/**/*.js'],
       excludedFiles: ['src/editor/page/**'],
       globals: {TextEncoder: 'readonly'},
       rules: {
@@ -97,7 +97,7 @@ module.exports = {
     },
     {
       files: ['*.js'],
-      excludedFiles: ['index.js', 'src/**'],
+      excludedFiles: ['./index.js', 'src/**'],
       env: {node: true},
     },
     {

@@ -5,6 +5,7 @@ const {buildEditorPage} = require('./build_editor_page');
 const {buildFontFaces} = require('./build_font_faces');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'generated');
+const APP_ICON_PATH = path.join(__dirname, '..', 'assets', 'icon', 'icon.svg');
 
 // The rename keeps a concurrent Metro or Jest process from reading half a file.
 function writeModule(fileName, value) {
@@ -16,6 +17,7 @@ function writeModule(fileName, value) {
 
 function generateSources() {
   fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+  writeModule('app_icon.js', fs.readFileSync(APP_ICON_PATH, 'utf8'));
   writeModule('font_faces.js', buildFontFaces());
   writeModule('editor_page.js', buildEditorPage());
 }

@@ -72,10 +72,12 @@ export class SheetSession {
     return this.buffer?.isDirty ?? false;
   }
 
+  // Without a base file, a clean buffer holds a lossy reading of invalid text.
   get isReadOnly() {
-    return (
-      !this.isDirty && ['invalidText', 'tooLarge'].includes(this.fileStatus)
-    );
+    const isWritable =
+      !['invalidText', 'tooLarge'].includes(this.fileStatus) &&
+      this.baseFile !== null;
+    return !isWritable && !this.isDirty;
   }
 
   setPath(path) {
@@ -152,8 +154,8 @@ export class SheetSession {
     }
     const sheetFile = await this.readFile();
     if (this.buffer === null) {
-      this.createBuffer(sheetFile.text);
       this.setBaseFile(sheetFile);
+      this.createBuffer(sheetFile.text);
     }
     await this.buffer.closeRevisionGap();
 

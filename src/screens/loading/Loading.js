@@ -1,0 +1,27 @@
+import {observer} from 'mobx-react';
+import Button from '../../components/base/button';
+import EmptyState from '../../components/base/empty_state';
+import LoadingState from '../../components/base/loading_state';
+import {useStore} from '../../components/base/store_context';
+
+function LoadingScreen() {
+  const store = useStore();
+  if (store.startStatus === 'starting') {
+    return <LoadingState message="Opening your library…" />;
+  }
+  return (
+    <EmptyState
+      icon="database"
+      title="Deckle can't open its database"
+      message="Your sheets are safe in your folder. Check that the device has free space, or continue without your earlier versions, goals and settings.">
+      <Button label="Try Again" onPress={() => store.startApp()} />
+      <Button
+        label="Continue Without Them"
+        variant="plain"
+        onPress={() => store.startWithNewDatabase()}
+      />
+    </EmptyState>
+  );
+}
+
+export default observer(LoadingScreen);

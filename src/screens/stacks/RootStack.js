@@ -1,0 +1,64 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {observer} from 'mobx-react';
+import {useStore} from '../../components/base/store_context';
+import ConflictResolverScreen from '../conflicts/ConflictResolver';
+import DashboardScreen from '../dashboard/Dashboard';
+import DeletedSheetScreen from '../deleted_sheets/DeletedSheet';
+import ExportScreen from '../export/Export';
+import GoalEditorScreen from '../goals/GoalEditor';
+import MoveScreen from '../organizer/Move';
+import PromptScreen from '../prompt/Prompt';
+import QuickOpenScreen from '../search/QuickOpen';
+import SettingsScreen from '../settings/Settings';
+import TableEditorScreen from '../tables/TableEditor';
+import VersionsScreen from '../versions/Versions';
+import WelcomeScreen from '../welcome/Welcome';
+import WorkspaceScreen from '../workspace/Workspace';
+
+const Stack = createNativeStackNavigator();
+
+const OVERLAY_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: {backgroundColor: 'transparent'},
+};
+
+// ModalScreen draws the tablet's form sheet, because Android has none.
+function getModalOptions({route}) {
+  return route.params.isFormSheet ? OVERLAY_OPTIONS : {presentation: 'modal'};
+}
+
+function RootStack() {
+  const {library} = useStore();
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      {library.isOpen ? (
+        <>
+          <Stack.Screen name="Workspace" component={WorkspaceScreen} />
+          <Stack.Group screenOptions={getModalOptions}>
+            <Stack.Screen
+              name="ConflictResolver"
+              component={ConflictResolverScreen}
+            />
+            <Stack.Screen name="Dashboard" component={DashboardScreen} />
+            <Stack.Screen name="DeletedSheet" component={DeletedSheetScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
+            <Stack.Screen name="Move" component={MoveScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="TableEditor" component={TableEditorScreen} />
+            <Stack.Screen name="Versions" component={VersionsScreen} />
+          </Stack.Group>
+          <Stack.Group screenOptions={OVERLAY_OPTIONS}>
+            <Stack.Screen name="Prompt" component={PromptScreen} />
+            <Stack.Screen name="QuickOpen" component={QuickOpenScreen} />
+          </Stack.Group>
+        </>
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+export default observer(RootStack);

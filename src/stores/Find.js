@@ -1,0 +1,5 @@
+import LibraryScoped from './models/LibraryScoped';
+
+const Find = LibraryScoped.named('Find');
+
+export default Find;

@@ -1,0 +1,5 @@
+import LibraryScoped from './models/LibraryScoped';
+
+const Images = LibraryScoped.named('Images');
+
+export default Images;

@@ -1,0 +1,180 @@
+import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import {findLibraryId, saveLibrary, updateRootUri} from '../database/libraries';
+import {listPendingPaths} from '../database/pending_writes';
+import {FolderAccess, UnsupportedDirectory} from '../files/errors';
+import {SessionRegistry} from '../files/saving/session_registry';
+
+// Stored outside the database, so that the sheets open even if that does not.
+const LOCATION_FLAG = 'libraryLocation';
+
+export const LIBRARY_PROBLEMS = {
+  noAccess: {
+    title: "Can't open this folder — choose again",
+    message: 'It may have been moved, or Deckle may no longer have permission.',
+  },
+  unsupported: {
+    title: "Deckle can't save in this folder",
+    message:
+      'Choose a folder on this device, or one that a sync app mirrors to it.',
+  },
+};
+
+// Opens and closes the library, and the stores that are scoped to it.
+const Library = types
+  .model('Library', {
+    // Why the Welcome screen is showing instead of a library.
+    problem: types.maybeNull(types.enumeration(Object.keys(LIBRARY_PROBLEMS))),
+    isOpen: false,
+    isOpening: false,
+  })
+  .volatile(() => ({
+    // {rootUri, bookmark, name} of the last library chosen.
+    location: null,
+    scope: null,
+    sessions: null,
+  }))
+  .views(self => ({
+    get name() {
+      return self.location?.name ?? '';
+    },
+  }))
+  .actions(self => {
+    const root = getRoot(self);
+    const {libraryFiles, directoryPicker, dialogs, flagStorage} = getEnv(self);
+    const getScopedStores = () => root.stores.filter(store => store.openScope);
+
+    function* openLocation(location) {
+      const {bookmark} = yield libraryFiles.openLibrary(location);
+      self.location = {...location, bookmark};
+      yield flagStorage.setItem(LOCATION_FLAG, JSON.stringify(self.location));
+      const libraryId = yield saveLibrary(root.database, self.location);
+      self.scope = {database: root.database, libraryId};
+      self.sessions = new SessionRegistry({
+        libraryFiles,
+        scope: self.scope,
+        onFileChange: self.recordSheetFile,
+        onError: root.reportError,
+      });
+      yield root.catalog.openCatalog({
+        ...self.scope,
+        onSheetsRemoved: sheets => root.deletedSheets.keepRemovedSheets(sheets),
+        onError: root.reportError,
+      });
+      yield Promise.all(getScopedStores().map(store => store.openScope()));
+      self.problem = null;
+      self.isOpen = true;
+      root.tabs.recoverUnsavedText().catch(root.reportError);
+    }
+
+    // A folder that was moved or renamed comes back under another URI.
+    function* reconnectMovedLibrary({rootUri, name}) {
+      const {database} = root;
+      const libraryId = yield findLibraryId(database, self.location.rootUri);
+      if (
+        libraryId === null ||
+        (yield findLibraryId(database, rootUri)) !== null
+      ) {
+        return;
+      }
+      const lostScope = {database, libraryId};
+      if (name !== self.name) {
+        const unsavedPaths = yield listPendingPaths(lostScope, {
+          isWritten: false,
+        });
+        const keptData =
+          unsavedPaths.length > 0 ? 'unsaved text, versions' : 'versions';
+        const answer = yield dialogs.showDialog({
+          title: `Is this the folder that was called “${self.name}”?`,
+          message: `If so, its ${keptData} and goals come with it.`,
+          buttons: [
+            {id: 'different', label: 'A Different Folder', style: 'cancel'},
+            {id: 'same', label: 'The Same Folder', style: 'default'},
+          ],
+        });
+        if (answer !== 'same') {
+          return;
+        }
+      }
+      yield updateRootUri(lostScope, rootUri);
+    }
+
+    function* runOpening(steps) {
+      self.isOpening = true;
+      try {
+        yield* steps;
+      } catch (error) {
+        const problem =
+          error instanceof UnsupportedDirectory ? 'unsupported' : 'noAccess';
+        if (problem === 'noAccess' && !(error instanceof FolderAccess)) {
+          root.reportError(error);
+        }
+        if (self.isOpen) {
+          dialogs.showDialog({
+            ...LIBRARY_PROBLEMS[problem],
+            buttons: [{id: 'ok', label: 'OK', style: 'default'}],
+          });
+        } else {
+          yield self.closeLibrary();
+          self.problem = problem;
+        }
+      } finally {
+        self.isOpening = false;
+      }
+    }
+
+    function* pickAndOpenLocation() {
+      const location = yield directoryPicker.pickDirectory();
+      if (location === null) {
+        return;
+      }
+      if (self.isOpen) {
+        yield self.sessions.saveSessions();
+        yield self.closeLibrary();
+      } else if (self.location !== null) {
+        yield* reconnectMovedLibrary(location);
+      }
+      yield* openLocation(location);
+    }
+
+    return {
+      restoreLibrary: flow(function* () {
+        self.location = JSON.parse(yield flagStorage.getItem(LOCATION_FLAG));
+        yield self.reopenLibrary();
+      }),
+
+      reopenLibrary: flow(function* () {
+        if (self.location !== null && !self.isOpen && !self.isOpening) {
+          yield* runOpening(openLocation(self.location));
+        }
+      }),
+
+      chooseLibrary: flow(function* () {
+        if (!self.isOpening) {
+          yield* runOpening(pickAndOpenLocation());
+        }
+      }),
+
+      // Unsaved text goes to pending_writes, and returns with the library.
+      closeLibrary: flow(function* () {
+        self.isOpen = false;
+        const closing = self.sessions?.closeSessions();
+        getScopedStores().forEach(store => store.closeScope());
+        root.catalog.closeCatalog();
+        yield Promise.resolve(closing);
+      }),
+
+      handleLostAccess() {
+        if (self.isOpen) {
+          self.problem = 'noAccess';
+          self.closeLibrary();
+        }
+      },
+
+      // Indexes a sheet file that the app itself has just read or written.
+      recordSheetFile(sheetFile) {
+        root.catalog.recordSheet(sheetFile).catch(root.reportError);
+      },
+    };
+  });
+
+export default Library;

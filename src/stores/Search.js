@@ -1,0 +1,182 @@
+import {comparer, reaction} from 'mobx';
+import {flow, types} from 'mobx-state-tree';
+import {listRecentPaths} from '../database/editor_states';
+import {SEARCH_PAGE_SIZE} from '../files/indexing/sheet_search';
+import LibraryScoped from './models/LibraryScoped';
+
+const RECENT_SHEET_COUNT = 20;
+const NO_RESULTS = {query: '', searchScope: 'all', results: [], hasMore: false};
+
+// The Library's search field, and Quick Open.
+const Search = LibraryScoped.named('Search')
+  .props({
+    isActive: false,
+    query: '',
+    searchScope: types.optional(
+      types.enumeration(['all', 'names', 'tags', 'text']),
+      'all',
+    ),
+    hasFailed: false,
+  })
+  .volatile(() => ({
+    // The results, with the query and scope that they answer.
+    answer: NO_RESULTS,
+    isSearching: false,
+    isAnswerStale: false,
+    recentPaths: [],
+  }))
+  .views(self => ({
+    get hasQuery() {
+      return self.query.trim() !== '';
+    },
+
+    get isAnswerCurrent() {
+      const {query, searchScope} = self.answer;
+      return query === self.query && searchScope === self.searchScope;
+    },
+
+    // The last sheets opened, then the last modified; never the one on screen.
+    get recentSheets() {
+      const {catalog, layout, tabs} = self.root;
+      const visiblePath = layout.isEditorVisible ? tabs.activeTab?.path : null;
+      const newestSheets = [...catalog.sheets]
+        .sort((first, second) => second.modifiedAt - first.modifiedAt)
+        .slice(0, RECENT_SHEET_COUNT + 1);
+      const openedSheets = [
+        ...[...tabs.openTabs]
+          .sort((first, second) => second.openedAt - first.openedAt)
+          .filter(tab => tab.openedAt > 0)
+          .map(tab => tab.path),
+        ...self.recentPaths,
+      ].map(catalog.getSheet);
+      return [...new Set([...openedSheets, ...newestSheets])]
+        .filter(sheet => sheet && sheet.path !== visiblePath)
+        .slice(0, RECENT_SHEET_COUNT);
+    },
+
+    listQuickOpenMatches(query) {
+      return query.trim() === ''
+        ? self.recentSheets.map(sheet => ({sheet, ranges: []}))
+        : self.root.catalog.matchSheetNames(query);
+    },
+  }))
+  .actions(self => {
+    const {root} = self;
+
+    function* loadResults({keptResults, count}) {
+      const {query, searchScope} = self;
+      self.isSearching = true;
+      try {
+        const {results, hasMore} = yield root.catalog.searchSheets({
+          query,
+          scope: searchScope,
+          offset: keptResults.length,
+          count,
+        });
+        self.answer = {
+          query,
+          searchScope,
+          results: [...keptResults, ...results],
+          hasMore,
+        };
+        self.hasFailed = false;
+      } catch (error) {
+        root.reportError(error);
+        self.hasFailed = true;
+      }
+      self.isSearching = false;
+      if (self.isAnswerStale) {
+        yield self.updateResults();
+      }
+    }
+
+    return {
+      openScope() {
+        const {catalog, layout} = root;
+        self.addScopeDisposer(self.endSearch);
+        self.addScopeDisposer(
+          reaction(
+            () => [
+              self.query,
+              self.searchScope,
+              self.hasQuery && layout.isLibraryVisible && catalog.sheets,
+            ],
+            () => layout.isLibraryVisible && self.updateResults(),
+            {equals: comparer.shallow},
+          ),
+        );
+      },
+
+      beginSearch() {
+        self.isActive = true;
+      },
+
+      endSearch() {
+        self.isActive = false;
+        self.query = '';
+        self.searchScope = 'all';
+        self.answer = NO_RESULTS;
+      },
+
+      setQuery(query) {
+        self.isActive = true;
+        self.query = query;
+      },
+
+      setSearchScope(searchScope) {
+        self.searchScope = searchScope;
+      },
+
+      // One query runs at a time; keys typed meanwhile share the next.
+      updateResults: flow(function* () {
+        self.isAnswerStale = self.isSearching;
+        if (!self.isSearching) {
+          const shownCount = self.isAnswerCurrent
+            ? self.answer.results.length
+            : 0;
+          yield* loadResults({
+            keptResults: [],
+            count: Math.max(shownCount, SEARCH_PAGE_SIZE),
+          });
+        }
+      }),
+
+      loadMoreResults: flow(function* () {
+        if (self.answer.hasMore && self.isAnswerCurrent && !self.isSearching) {
+          yield* loadResults({
+            keptResults: self.answer.results,
+            count: SEARCH_PAGE_SIZE,
+          });
+        }
+      }),
+
+      openResult: flow(function* ({sheet: {path}, matchCount}) {
+        const {query} = self.answer;
+        const range =
+          matchCount > 0
+            ? yield root.catalog
+                .findMatchRange({path, query})
+                .catch(root.reportError)
+            : null;
+        yield root.tabs.openSheet(path, {range: range ?? undefined});
+      }),
+
+      loadRecentPaths: flow(function* () {
+        try {
+          self.recentPaths = yield listRecentPaths(
+            self.scope,
+            RECENT_SHEET_COUNT,
+          );
+        } catch (error) {
+          root.reportError(error);
+        }
+      }),
+
+      openQuickOpenMatch(path) {
+        root.navigation.closeScreen('QuickOpen');
+        return root.tabs.openSheet(path);
+      },
+    };
+  });
+
+export default Search;

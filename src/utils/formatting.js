@@ -1,0 +1,42 @@
+import dayjs from 'dayjs';
+
+const numberFormat = new Intl.NumberFormat('en');
+
+export function formatNumber(number) {
+  return numberFormat.format(number);
+}
+
+// formatCount(1284, 'word') is "1,284 words".
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+// Local calendar days from `time` to today.
+export function getDaysAgo(time) {
+  return dayjs().startOf('day').diff(dayjs(time).startOf('day'), 'day');
+}
+
+export function formatTime(time) {
+  return dayjs(time).format('H:mm');
+}
+
+// "Today", "Yesterday", a weekday within a week, and otherwise a date.
+export function formatDay(time) {
+  const date = dayjs(time);
+  const daysAgo = getDaysAgo(time);
+  if (daysAgo === 0) {
+    return 'Today';
+  }
+  if (daysAgo === 1) {
+    return 'Yesterday';
+  }
+  if (daysAgo > 1 && daysAgo < 7) {
+    return date.format('dddd');
+  }
+  return date.format(date.isSame(dayjs(), 'year') ? 'D MMMM' : 'D MMMM YYYY');
+}
+
+// "Novel › Part One"; the root group has the library's name.
+export function formatGroupPath(groupPath, libraryName) {
+  return groupPath === '' ? libraryName : groupPath.split('/').join(' › ');
+}
