@@ -117,6 +117,9 @@ export function createMemoryLibraryFiles(initialFiles = {}) {
       if (requireItem(fromPath) !== tree.getItem(toPath)) {
         requireFreePath(toPath);
       }
+      if (toPath.startsWith(`${fromPath}/`)) {
+        throw new Error(`toPath=${toPath} is inside fromPath=${fromPath}`);
+      }
       tree.moveItem(fromPath, toPath);
     },
 
