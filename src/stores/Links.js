@@ -1,5 +1,187 @@
+import {reaction, when} from 'mobx';
+import {flow, getEnv, getSnapshot} from 'mobx-state-tree';
+import {
+  getNewSheetLocation,
+  listSheetCompletions,
+  listTagCompletions,
+} from '../files/link_targets';
+import {analyzeSheetInSlices, findHeading} from '../markdown/analysis';
+import {
+  getLinkTarget,
+  isExternalUrlAllowed,
+  isSheetLink,
+} from '../markdown/link_resolution';
+import {formatGroupPath} from '../utils/formatting';
 import LibraryScoped from './models/LibraryScoped';
 
-const Links = LibraryScoped.named('Links');
+const Links = LibraryScoped.named('Links')
+  // Each step is {origin, range, destination}: two sessions, whose paths follow
+  // a rename, and the origin's reading position.
+  .volatile(() => ({history: []}))
+  .views(self => ({
+    get canGoBack() {
+      const step = self.history.at(-1);
+      const {catalog, tabs} = self.root;
+      return (
+        step !== undefined &&
+        step.destination === tabs.activeTab?.session &&
+        catalog.getSheet(step.origin.path) !== undefined
+      );
+    },
+
+    // Whether each link has a target. A link is not dashed on the evidence of
+    // an unfinished listing.
+    resolveLinks(tab, links) {
+      const {linkResolver, hasListed} = self.root.catalog;
+      return links.map(
+        link =>
+          !hasListed ||
+          !isSheetLink(link) ||
+          linkResolver.resolveLink(link, tab.path) !== null,
+      );
+    },
+
+    suggestCompletions(tab, {kind, query}) {
+      const {catalog, library} = self.root;
+      return kind === 'tag'
+        ? listTagCompletions(catalog.tags, query)
+        : listSheetCompletions(catalog, {
+            query,
+            fromPath: tab.path,
+            libraryName: library.name,
+          });
+    },
+  }))
+  .actions(self => {
+    const {root} = self;
+    const {dialogs, systemLinks, toasts} = getEnv(self);
+
+    function* openExternalUrl(url) {
+      if (!isExternalUrlAllowed(url)) {
+        toasts.showToast(
+          'Deckle opens only links to sheets, web pages, email and phone numbers',
+        );
+        return;
+      }
+      yield systemLinks.openUrl(url);
+    }
+
+    function* revealHeading(tab, headingText) {
+      const {headings} = yield analyzeSheetInSlices(
+        tab.session.buffer.getText(),
+      );
+      const heading = findHeading(headings, headingText);
+      if (heading === null) {
+        toasts.showToast(`“${tab.name}” has no heading “${headingText}”`);
+      } else if (root.editor.shownTab === tab) {
+        root.editor.revealRange({from: heading.offset, alignment: 'start'});
+      }
+    }
+
+    function* openTarget(tab, {path, heading = null, shouldFocus}) {
+      const {scrollAnchor} = getSnapshot(tab.editorState);
+      const earlierSteps = self.canGoBack ? self.history : [];
+      const openedTab = yield root.tabs.openSheet(path, {shouldFocus});
+      const destination = root.tabs.findTab(path)?.session;
+      self.history = [
+        ...earlierSteps,
+        {origin: tab.session, scrollAnchor, destination},
+      ];
+      // `^id` is another app's anchor of a block.
+      if (openedTab !== null && heading !== null && !heading.startsWith('^')) {
+        yield* revealHeading(openedTab, heading);
+      }
+    }
+
+    function* createTarget(tab, link) {
+      const location = getNewSheetLocation(link, tab.path, root.catalog.groups);
+      const {path, problem} = yield root.organizer.createSheetAt(location);
+      if (problem === undefined) {
+        yield* openTarget(tab, {path, shouldFocus: true});
+        return;
+      }
+      yield dialogs.showDialog({
+        title: `Couldn't create “${getLinkTarget(link).name}”`,
+        message: `${problem}. Change the link and try again.`,
+        buttons: [{id: 'ok', label: 'OK', style: 'default'}],
+      });
+    }
+
+    function* offerToCreateTarget(tab, link) {
+      const location = getNewSheetLocation(link, tab.path, root.catalog.groups);
+      if (location === null) {
+        toasts.showToast('This link points outside your library');
+        return;
+      }
+      const groupName = formatGroupPath(location.groupPath, root.library.name);
+      const answer = yield dialogs.showDialog({
+        title: `“${location.name}” doesn't exist yet`,
+        message: `You can create it in ${groupName}.`,
+        buttons: [
+          {id: 'cancel', label: 'Cancel', style: 'cancel'},
+          {id: 'create', label: 'Create sheet', style: 'default'},
+        ],
+      });
+      if (answer === 'create') {
+        yield* createTarget(tab, link);
+      }
+    }
+
+    function* followSheetLink(tab, link) {
+      const {catalog} = root;
+      const resolveTarget = () =>
+        catalog.linkResolver.resolveLink(link, tab.path);
+      if (resolveTarget() === null && !catalog.hasListed) {
+        yield when(() => catalog.scanStatus !== 'listing');
+      }
+      const target = resolveTarget();
+      yield* target === null
+        ? offerToCreateTarget(tab, link)
+        : openTarget(tab, target);
+    }
+
+    return {
+      openScope() {
+        const {catalog, editor, layout} = root;
+        [
+          reaction(
+            () => [catalog.sheetPaths, catalog.hasListed],
+            () => editor.sendMessage('invalidateLinks'),
+          ),
+          reaction(() => layout.isEditorVisible, self.clearHistory),
+          self.clearHistory,
+        ].forEach(self.addScopeDisposer);
+      },
+
+      clearHistory() {
+        self.history = [];
+      },
+
+      followLink: flow(function* (tab, link) {
+        try {
+          yield* isSheetLink(link)
+            ? followSheetLink(tab, link)
+            : openExternalUrl(link.url);
+        } catch (error) {
+          root.reportError(error, "Couldn't open this link");
+        }
+      }),
+
+      goBack: flow(function* () {
+        const {origin, scrollAnchor, destination} = self.history.at(-1);
+        self.history = self.history.slice(0, -1);
+        // Another sheet has kept its own position.
+        const range =
+          origin === destination
+            ? {from: scrollAnchor, alignment: 'start'}
+            : undefined;
+        try {
+          yield root.tabs.openSheet(origin.path, {range});
+        } catch (error) {
+          root.reportError(error, "Couldn't go back");
+        }
+      }),
+    };
+  });
 
 export default Links;
