@@ -52,7 +52,7 @@ export function createDocumentStore(host) {
           ),
           isReadOnly,
           viewOptions,
-          extensions: [history(), extensions],
+          extensions: [extensions, history()],
         }),
       };
       records.set(documentId, record);

@@ -1,9 +1,16 @@
 import {EditorSelection} from '@codemirror/state';
 import {EditorView} from '@codemirror/view';
 import {applyAppearance} from './appearance';
+import {
+  createCommandBindings,
+  createUndoStep,
+  runPageCommand,
+} from './commands';
+import {insertBlock} from './commands/insertions';
 import {clampOffset, createDocumentStore, mergeViewOptions} from './documents';
 import {applyHostChanges} from './host_changes';
 import {renderingHandlers} from './rendering';
+import {createSearchController} from './search/controller';
 import {createStateReporter} from './state_reporter';
 import {createWorkspace} from './view/workspace';
 
@@ -15,10 +22,20 @@ export function createEditorHandlers(host, parent) {
   const workspace = createWorkspace({
     parent,
     documents,
-    onUpdate: () => reporter.scheduleReports(),
+    extensions: createCommandBindings({host, runCommand}),
+    onUpdate() {
+      reporter.scheduleReports();
+      search.scheduleRecount();
+    },
     onScroll: () => reporter.scheduleReports(),
   });
   const reporter = createStateReporter(host, workspace);
+  const search = createSearchController(host, workspace);
+
+  function runCommand(commandId) {
+    runPageCommand(workspace, commandId);
+    reporter.flushCommandState();
+  }
 
   function isShown(documentId) {
     return workspace.getShownRecord()?.documentId === documentId;
@@ -26,7 +43,8 @@ export function createEditorHandlers(host, parent) {
 
   function showRecord(record) {
     workspace.showRecord(record);
-    reporter.scheduleReports();
+    search.updatePanes();
+    reporter.flushCommandState();
   }
 
   // Messages for the shown document can cross a closeDocument in flight.
@@ -91,6 +109,7 @@ export function createEditorHandlers(host, parent) {
       const viewOptions = mergeViewOptions(record.viewOptions, overrides);
       if (JSON.stringify(viewOptions) !== JSON.stringify(record.viewOptions)) {
         workspace.setViewOptions(record, viewOptions);
+        search.updatePanes();
       }
     },
 
@@ -115,7 +134,17 @@ export function createEditorHandlers(host, parent) {
       });
     },
 
+    insertImage({documentId, markdown}) {
+      editDocument(documentId, state =>
+        createUndoStep(insertBlock(state, markdown)),
+      );
+    },
+
+    ...search.handlers,
+
     ...requireShownDocument({
+      ...search.shownDocumentHandlers,
+      runCommand: ({commandId}) => runCommand(commandId),
       ...primaryViewHandlers,
       focusEditor: () => workspace.getActiveView().focus(),
       blurEditor: () => document.activeElement.blur(),

@@ -1,7 +1,7 @@
 import {Compartment, EditorState} from '@codemirror/state';
 import {EditorView} from '@codemirror/view';
 import {documentContext} from './context';
-import {inputExtensions, readOnlyExtensions} from './input';
+import {editingExtensions, readOnlyExtensions} from './input';
 import {markdownSupport} from './language';
 import {
   createFoldEffects,
@@ -9,6 +9,9 @@ import {
   rawExtensions,
   sharedExtensions,
 } from './rendering';
+import {searchExtensions} from './search/highlighting';
+import {textDirection} from './view/text_direction';
+import {getWritingModeExtensions} from './writing_modes';
 
 const viewCompartment = new Compartment();
 
@@ -22,8 +25,11 @@ const FORMATTED_PANE = [
   createClassExtension('pane-formatted'),
 ];
 
-function getViewExtensions({view}) {
-  return [view === 'raw' ? RAW_PANE : FORMATTED_PANE];
+function getViewExtensions(viewOptions) {
+  return [
+    viewOptions.view === 'raw' ? RAW_PANE : FORMATTED_PANE,
+    getWritingModeExtensions(viewOptions),
+  ];
 }
 
 export function createViewOptionsEffect(viewOptions) {
@@ -46,12 +52,14 @@ export function createPaneState({
     extensions: [
       documentContext.of(context),
       extensions,
-      isReadOnly ? readOnlyExtensions : [],
-      inputExtensions,
+      isReadOnly ? readOnlyExtensions : editingExtensions,
       markdownSupport,
       sharedExtensions,
       viewCompartment.of(getViewExtensions(viewOptions)),
+      searchExtensions,
+      textDirection,
       EditorView.lineWrapping,
+      EditorView.contentAttributes.of({'aria-label': 'Sheet text'}),
     ],
   });
   return state.update({effects: createFoldEffects(state, foldedHeadingOffsets)})

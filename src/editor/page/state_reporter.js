@@ -1,6 +1,8 @@
+import {getCommandState} from './commands/command_state';
 import {getFoldedHeadingOffsets} from './rendering';
 
 const EDITOR_STATE_INTERVAL = 300;
+const COMMAND_STATE_INTERVAL = 80;
 
 // Returns {scheduleReport, flushReport} for one message type. A report is
 // sent when `getPayload` returns a payload that differs from the last one.
@@ -47,6 +49,15 @@ export function createStateReporter(host, workspace) {
       return record && getEditorState(record);
     },
   });
+  const commandStateReporter = createReporter({
+    host,
+    type: 'commandStateChanged',
+    interval: COMMAND_STATE_INTERVAL,
+    getPayload() {
+      const record = workspace.getShownRecord();
+      return record && getCommandState(record.state);
+    },
+  });
   let hadFocus = false;
 
   function flushEditorState() {
@@ -74,10 +85,12 @@ export function createStateReporter(host, workspace) {
 
   return {
     flushEditorState,
+    flushCommandState: commandStateReporter.flushReport,
     reportFocus,
 
     scheduleReports() {
       editorStateReporter.scheduleReport();
+      commandStateReporter.scheduleReport();
     },
   };
 }

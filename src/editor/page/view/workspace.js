@@ -11,15 +11,22 @@ import {
 const SCROLL_SETTLE_DELAY = 100;
 
 // Shows one document of `documents` and keeps its reading position.
-// `onUpdate` receives each ViewUpdate; `onScroll` follows a new reading position.
-export function createWorkspace({parent, documents, onUpdate, onScroll}) {
+// Each pane gets `extensions`. `onUpdate` follows each update of a pane, and
+// `onScroll` each new reading position.
+export function createWorkspace({
+  parent,
+  documents,
+  extensions,
+  onUpdate,
+  onScroll,
+}) {
   const panes = createPanes({parent, onScroll: scheduleScrollCapture});
   let shownRecord = null;
   let scrollTimer = null;
   let viewportWidth = window.innerWidth;
 
   // Runs before any other listener can dispatch, which keeps revisions in order.
-  const paneExtensions = Prec.highest(
+  const updateListener = Prec.highest(
     EditorView.updateListener.of(update => {
       if (update.view === panes.getPrimaryView()) {
         for (const transaction of update.transactions) {
@@ -30,6 +37,7 @@ export function createWorkspace({parent, documents, onUpdate, onScroll}) {
       onUpdate(update);
     }),
   );
+  const paneExtensions = [updateListener, extensions];
 
   function cancelScrollCapture() {
     clearTimeout(scrollTimer);

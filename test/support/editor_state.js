@@ -1,0 +1,27 @@
+import {EditorState} from '@codemirror/state';
+import {markdownSupport} from '../../src/editor/page/language';
+import {formatMarkedText, parseMarkedText} from './marked_text';
+
+export function createMarkedState(markedText, extensions = []) {
+  const {text, cursorOffset, selectionEnd} = parseMarkedText(markedText);
+  return EditorState.create({
+    doc: text,
+    selection: {anchor: cursorOffset, head: selectionEnd},
+    extensions: [markdownSupport, extensions],
+  });
+}
+
+export function formatMarkedState({doc, selection}) {
+  return formatMarkedText({
+    text: doc.toString(),
+    cursorOffset: selection.main.anchor,
+    selectionEnd: selection.main.head,
+  });
+}
+
+// Returns the marked text after `command`, or null when it does not apply.
+export function applyCommand(command, markedText) {
+  const state = createMarkedState(markedText);
+  const spec = command(state);
+  return spec && formatMarkedState(state.update(spec).state);
+}
