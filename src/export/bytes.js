@@ -9,3 +9,9 @@ export function concatenateBytes(chunks) {
   }
   return bytes;
 }
+
+export function splitBytes(bytes, chunkSize) {
+  return Array.from({length: Math.ceil(bytes.length / chunkSize)}, (_, index) =>
+    bytes.subarray(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

@@ -117,6 +117,28 @@ function createBlockBuilder({
     });
   }
 
+  function visitCodeBlock(element, context) {
+    const codeContext = {
+      ...context,
+      styleId: 'SourceCode',
+      indent: addIndent(context, paragraphStyles.SourceCode.indent),
+    };
+    // Raw HTML can put more than text in a <pre>.
+    if (
+      DomUtils.existsOne(
+        child => child.name === 'img' || hasClass(child, 'note-reference'),
+        element.children,
+      )
+    ) {
+      visitBlock(element, codeContext);
+    } else {
+      collector.addParagraph(
+        DomUtils.textContent(element).replace(/\n$/, ''),
+        codeContext,
+      );
+    }
+  }
+
   function visitContainer(element, context) {
     const innerContext = {
       ...context,
@@ -156,14 +178,7 @@ function createBlockBuilder({
           styleId: 'SceneBreak',
         });
       case 'pre':
-        return collector.addParagraph(
-          DomUtils.textContent(element).replace(/\n$/, ''),
-          {
-            ...context,
-            styleId: 'SourceCode',
-            indent: addIndent(context, paragraphStyles.SourceCode.indent),
-          },
-        );
+        return visitCodeBlock(element, context);
       case 'blockquote':
         return visitBlock(element, {
           ...context,

@@ -103,8 +103,3 @@ export function groupRunsByLink(runs) {
 export function isRightToLeft(text) {
   return RIGHT_TO_LEFT_PATTERN.test(LETTER_PATTERN.exec(text)?.[0] ?? '');
 }
-
-// Names the first citation of a note. The prefix hides it in Word's bookmark list.
-export function getCitationBookmark(number) {
-  return `_RefNote${number}`;
-}

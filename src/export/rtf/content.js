@@ -1,5 +1,5 @@
 import {getParagraphOverrides} from '../blocks/paragraph_collector';
-import {getCitationBookmark, groupRunsByLink} from '../blocks/runs';
+import {groupRunsByLink} from '../blocks/runs';
 import {convertToTwips} from '../styles/page_layout';
 import {
   CELL_PADDING,
@@ -49,21 +49,17 @@ export function createContentWriter({
     return words ? `{${words} ${escapeRtf(text)}}` : escapeRtf(text);
   }
 
-  // A repeated citation is a cross-reference, so the note keeps one number.
+  // A repeated citation is plain text, because some readers drop a NOTEREF field.
   function formatCitation({number, isFirst}) {
-    const bookmark = getCitationBookmark(number);
     if (!isFirst) {
-      return formatField(`NOTEREF ${bookmark} \\f \\h`, `\\super ${number}`);
+      return `{\\super ${number}}`;
     }
     const paragraphs = notes[number - 1].map((paragraph, index) =>
       formatParagraph(paragraph, {
         prefix: index === 0 ? `${NOTE_NUMBER} ` : '',
       }),
     );
-    return addBookmark(
-      bookmark,
-      `{\\super\\chftn{\\footnote${paragraphs.join('\\par\n')}}}`,
-    );
+    return `{\\super\\chftn{\\footnote${paragraphs.join('\\par\n')}}}`;
   }
 
   function formatRun(run) {

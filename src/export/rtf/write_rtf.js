@@ -28,9 +28,8 @@ function formatPageSetup({width, height, margins}) {
   const words = Object.entries(lengths).map(
     ([word, points]) => `\\${word}${convertToTwips(points)}`,
   );
-  // \ftnbj puts notes at the foot of the page, and \expshrtn leaves a justified
-  // line that ends in a line break ragged.
-  return `\\ftnbj\\expshrtn${words.join('')}${NOTE_SEPARATOR}\n`;
+  // \ftnbj puts notes at the foot of the page.
+  return `\\ftnbj${words.join('')}${NOTE_SEPARATOR}\n`;
 }
 
 // Resolves to the bytes of an .rtf file, all of them ASCII.

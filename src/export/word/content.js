@@ -1,9 +1,5 @@
 import {getParagraphOverrides} from '../blocks/paragraph_collector';
-import {
-  getCitationBookmark,
-  groupRunsByLink,
-  isRightToLeft,
-} from '../blocks/runs';
+import {groupRunsByLink, isRightToLeft} from '../blocks/runs';
 import {createDrawing} from './drawing';
 import {createParagraphProperties, createRunProperties} from './properties';
 import {createTable} from './tables';
@@ -72,7 +68,8 @@ export function createContentWriter({
 
   // A repeated citation is a cross-reference, so the note keeps one number.
   function createCitation({number, isFirst}) {
-    const bookmark = getCitationBookmark(number);
+    // The _Ref prefix hides a bookmark from Word's list.
+    const bookmark = `_RefNote${number}`;
     if (!isFirst) {
       return createFieldRuns(
         `NOTEREF ${bookmark} \\f \\h`,

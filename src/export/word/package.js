@@ -1,5 +1,5 @@
-import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
-import {concatenateBytes} from '../bytes';
+import {Zip, ZipDeflate} from 'fflate';
+import {concatenateBytes, splitBytes} from '../bytes';
 import {
   createXml,
   RELATIONSHIP_NAMESPACE,
@@ -7,8 +7,11 @@ import {
   serializePart,
 } from './xml';
 
-// Higher levels take twice as long without a JIT, for a file a tenth smaller.
-const COMPRESSION_LEVEL = 1;
+// Without a JIT, compressing the text takes twice as long as the rest of the
+// export, and images are compressed already. Entries are still DEFLATE streams,
+// since some readers refuse a streamed entry that is stored.
+const COMPRESSION_LEVEL = 0;
+const MEDIA_CHUNK_SIZE = 64 * 1024;
 const WORD_TYPE_PREFIX =
   'application/vnd.openxmlformats-officedocument.wordprocessingml';
 const PACKAGE_TYPE_PREFIX = 'application/vnd.openxmlformats-package';
@@ -38,19 +41,24 @@ function createCorePropertiesPart(title) {
 // The ZIP container of a .docx file, with its content types and relationships.
 // A part's `name` is both its file name and its relationship type.
 export function createWordPackage() {
-  const chunks = [];
+  const zipChunks = [];
   const contentTypes = new Map();
   const mediaPathsByImage = new Map();
   const zip = new Zip((error, chunk) => {
     if (error) {
       throw error;
     }
-    chunks.push(chunk);
+    zipChunks.push(chunk);
   });
 
-  function openEntry(path) {
+  function createZipEntry(path) {
     const entry = new ZipDeflate(path, {level: COMPRESSION_LEVEL});
     zip.add(entry);
+    return entry;
+  }
+
+  function openEntry(path) {
+    const entry = createZipEntry(path);
     return {
       writeText: text => entry.push(textEncoder.encode(text)),
       closeEntry: text => entry.push(textEncoder.encode(text), true),
@@ -71,13 +79,20 @@ export function createWordPackage() {
     if (!mediaPathsByImage.has(image)) {
       const extension = image.mimeType.replace('image/', '');
       const path = `media/image${mediaPathsByImage.size + 1}.${extension}`;
-      const entry = new ZipPassThrough(`word/${path}`);
-      zip.add(entry);
-      entry.push(image.bytesWithoutExif, true);
       contentTypes.set(`word/${path}`, image.mimeType);
       mediaPathsByImage.set(image, path);
     }
     return mediaPathsByImage.get(image);
+  }
+
+  async function writeMedia(task) {
+    for (const [image, path] of mediaPathsByImage) {
+      const entry = createZipEntry(`word/${path}`);
+      const chunks = splitBytes(image.bytesWithoutExif, MEDIA_CHUNK_SIZE);
+      await task.visitItems(chunks, (chunk, index) =>
+        entry.push(chunk, index === chunks.length - 1),
+      );
+    }
   }
 
   function openRelationships(partName) {
@@ -151,8 +166,8 @@ export function createWordPackage() {
     );
     addContentTypes();
     zip.end();
-    return concatenateBytes(chunks);
+    return concatenateBytes(zipChunks);
   }
 
-  return {openPart, openRelationships, closePackage};
+  return {openPart, openRelationships, writeMedia, closePackage};
 }

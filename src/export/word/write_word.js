@@ -141,6 +141,7 @@ export async function writeWord({content, title, style, layout, task}) {
     subtask: task.createSubtask(0.95, 1),
   });
   documentRelationships.addPart('footnotes');
+  await wordPackage.writeMedia(task.createSubtask(1, 1));
 
   documentRelationships.closeRelationships();
   noteRelationships.closeRelationships();
