@@ -19,8 +19,12 @@ export async function applyHostChanges(
     record === workspace.getShownRecord() &&
     workspace.getViews().some(view => view.composing);
 
-  // Further typing ends the wait with a refusal, so the host can keep saving.
-  while (!isUndoable && isCurrent() && isComposing()) {
+  if (!isUndoable && isComposing()) {
+    // Further typing ends the wait with a refusal, so the host can keep saving.
+    while (isCurrent() && isComposing()) {
+      await waitForInterval(COMPOSITION_POLL_INTERVAL);
+    }
+    // On Android, CodeMirror reads the committed text a frame later.
     await waitForInterval(COMPOSITION_POLL_INTERVAL);
   }
   if (!isCurrent() || (isUndoable && record.state.readOnly)) {

@@ -13,6 +13,9 @@ import {searchExtensions} from './search/highlighting';
 import {textDirection} from './view/text_direction';
 import {getWritingModeExtensions} from './writing_modes';
 
+// Keeps the typing line clear of the toolbar.
+const CURSOR_SCROLL_MARGIN = 32;
+
 const viewCompartment = new Compartment();
 
 function createClassExtension(className) {
@@ -59,6 +62,7 @@ export function createPaneState({
       searchExtensions,
       textDirection,
       EditorView.lineWrapping,
+      EditorView.cursorScrollMargin.of({x: 0, y: CURSOR_SCROLL_MARGIN}),
       EditorView.contentAttributes.of({'aria-label': 'Sheet text'}),
     ],
   });

@@ -8,6 +8,12 @@ const ANDROID_OPTIONS = {
     'Mozilla/5.0 (Linux; Android 15; Pixel 9; wv) AppleWebKit/537.36 (KHTML, like Gecko) Version/4.0 Chrome/130.0.0.0 Mobile Safari/537.36',
 };
 
+const IOS_OPTIONS = {
+  ...ANDROID_OPTIONS,
+  userAgent:
+    'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Mobile/15E148',
+};
+
 const openEditor = setUpEditorSuite();
 
 // Drives Chromium's own input method, which fires real composition events.
@@ -33,7 +39,7 @@ async function openEditorWithIme(markedText, options) {
       await session.send('Input.insertText', {text});
       await editor.waitForRender();
     },
-    // Replaces the `length` characters before the cursor, as autocorrect does.
+    // Replaces the `length` characters before the cursor, as iOS does.
     async replacePrecedingText(length, text) {
       await editor.page.evaluate(count => {
         for (let index = 0; index < count; index++) {
@@ -59,6 +65,8 @@ describe.each([
   {view: 'formatted'},
   {view: 'dual', focusMode: 'sentence', typewriter: true},
 ])('with %j', options => {
+  const iosOptions = {...options, contextOptions: IOS_OPTIONS};
+
   it('composes a tag', async () => {
     const editor = await openEditorWithIme('‸', options);
 
@@ -78,8 +86,17 @@ describe.each([
     await expectMarkedText(editor, '**a** word‸');
   });
 
+  it('commits a correction of a word composed inside bold text', async () => {
+    const editor = await openEditorWithIme('**a ‸**', options);
+
+    await editor.composeText('t', 'te', 'teh');
+    await editor.commitText('the');
+
+    await expectMarkedText(editor, '**a the‸**');
+  });
+
   it('autocorrects inside bold text', async () => {
-    const editor = await openEditorWithIme('**teh‸**', options);
+    const editor = await openEditorWithIme('**teh‸**', iosOptions);
 
     await editor.replacePrecedingText(3, 'the');
 
@@ -87,7 +104,7 @@ describe.each([
   });
 
   it('writes hyphens for a smart dash in a rule', async () => {
-    const editor = await openEditorWithIme('a\n\n‸', options);
+    const editor = await openEditorWithIme('a\n\n‸', iosOptions);
 
     await editor.commitText('-');
     await editor.replacePrecedingText(1, '—');
@@ -97,7 +114,7 @@ describe.each([
   });
 
   it('writes hyphens for a smart dash in a delimiter row', async () => {
-    const editor = await openEditorWithIme('| a | b |\n| ‸', options);
+    const editor = await openEditorWithIme('| a | b |\n| ‸', iosOptions);
 
     await editor.commitText('-');
     await editor.replacePrecedingText(1, '—');

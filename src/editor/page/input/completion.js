@@ -4,13 +4,14 @@ import {
   insertCompletionText,
 } from '@codemirror/autocomplete';
 import {Prec} from '@codemirror/state';
-import {keymap} from '@codemirror/view';
+import {keymap, tooltips} from '@codemirror/view';
 import {matchTag} from '../../../markdown/tags';
 import {documentContext} from '../context';
 import {getLineAt} from '../syntax/line_prefix';
 import {isInCode, isInVerbatimBlock} from '../syntax/nodes';
 import './completion.css';
 
+const SCREEN_MARGIN = 12;
 const MAX_QUERY_LENGTH = 200;
 const SHEET_QUERY_PATTERN = /(?:^|[^!])\[\[([^[\]|#]*)$/;
 const LINK_REST_PATTERN = /^[^[\]|#]*(\]\]|[|#](?=[^[]*\]\]))/;
@@ -82,7 +83,17 @@ async function requestSuggestions(context) {
   };
 }
 
+function getTooltipSpace() {
+  return {
+    top: SCREEN_MARGIN,
+    left: SCREEN_MARGIN,
+    right: window.innerWidth - SCREEN_MARGIN,
+    bottom: window.innerHeight - SCREEN_MARGIN,
+  };
+}
+
 export const completionExtensions = [
+  tooltips({tooltipSpace: getTooltipSpace}),
   autocompletion({override: [requestSuggestions], icons: false}),
   Prec.highest(keymap.of([{key: 'Tab', run: acceptCompletion}])),
 ];

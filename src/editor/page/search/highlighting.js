@@ -1,4 +1,4 @@
-import {StateEffect, StateField} from '@codemirror/state';
+import {Prec, StateEffect, StateField} from '@codemirror/state';
 import {Decoration, ViewPlugin} from '@codemirror/view';
 import {findMatches} from './matches';
 import './search.css';
@@ -54,4 +54,5 @@ const matchHighlighter = ViewPlugin.define(
   {decorations: plugin => plugin.decorations},
 );
 
-export const searchExtensions = [searchField, matchHighlighter];
+// The highest precedence nests a match inside other marks, leaving them whole.
+export const searchExtensions = [searchField, Prec.highest(matchHighlighter)];

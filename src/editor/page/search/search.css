@@ -1,4 +1,3 @@
-/* The outline tells a match from a ==highlight==. */
 .cm-editor .search-match {
   border-radius: 3px;
   background: var(--color-selection);
@@ -8,13 +7,5 @@
 .cm-editor .search-match-current {
   background: var(--color-accent);
   box-shadow: 0 0 0 1px var(--color-accent);
-}
-
-.cm-editor .search-match-current,
-.cm-editor .search-match-current * {
-  color: var(--color-on-accent) !important;
-}
-
-.cm-editor .search-match-current * {
-  background: none !important;
+  color: var(--color-on-accent);
 }

@@ -44,18 +44,22 @@ function getExtent(view, from, to) {
 
 // The panes are aligned at their top edges. Over the last screenful the point
 // of alignment moves to the bottom edge, so that both reach their end together.
-function getAlignmentOffset({scrollTop, scrollHeight, clientHeight}) {
-  const maxScrollTop = scrollHeight - clientHeight;
-  const transitionLength = Math.min(clientHeight, maxScrollTop);
-  const progress = 1 - (maxScrollTop - scrollTop) / transitionLength;
-  return clientHeight * Math.max(0, progress);
+function getAlignmentOffset({scrollDOM, documentPadding}) {
+  const {scrollTop, scrollHeight, clientHeight} = scrollDOM;
+  const textEndScrollTop = scrollHeight - clientHeight - documentPadding.bottom;
+  const transitionLength = Math.max(
+    1,
+    Math.min(clientHeight, textEndScrollTop),
+  );
+  const progress = 1 - (textEndScrollTop - scrollTop) / transitionLength;
+  return clientHeight * Math.max(0, Math.min(progress, 1));
 }
 
 function getAlignedScrollTop(sourceView, targetView) {
   if (sourceView.scrollDOM.scrollTop <= 0) {
     return 0;
   }
-  const alignmentOffset = getAlignmentOffset(sourceView.scrollDOM);
+  const alignmentOffset = getAlignmentOffset(sourceView);
   const sourceY = sourceView.scrollDOM.scrollTop + alignmentOffset;
   const block = sourceView.lineBlockAtHeight(
     sourceY - sourceView.documentPadding.top,

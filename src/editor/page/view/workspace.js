@@ -24,6 +24,8 @@ export function createWorkspace({
   let shownRecord = null;
   let scrollTimer = null;
   let viewportWidth = window.innerWidth;
+  // False once the writer has scrolled away from the cursor to read.
+  let isFollowingCursor = false;
 
   // Runs before any other listener can dispatch, which keeps revisions in order.
   const updateListener = Prec.highest(
@@ -33,6 +35,7 @@ export function createWorkspace({
           documents.commitTransaction(shownRecord, transaction);
         }
       }
+      isFollowingCursor ||= update.selectionSet;
       panes.mirrorUpdate(update);
       onUpdate(update);
     }),
@@ -52,6 +55,7 @@ export function createWorkspace({
         panes.getActiveView(),
         shownRecord.readingPosition,
       );
+      isFollowingCursor = isCursorVisible(panes.getActiveView());
     }
   }
 
@@ -89,10 +93,9 @@ export function createWorkspace({
       return;
     }
     captureReadingPosition();
-    const wasCursorVisible = isCursorVisible(panes.getActiveView());
     changeLayout();
     restoreScroll();
-    if (wasCursorVisible) {
+    if (isFollowingCursor) {
       revealCursor();
     }
   }
@@ -104,7 +107,7 @@ export function createWorkspace({
     if (shownRecord && hasWidthChanged) {
       restoreScroll();
     }
-    if (panes.getActiveView()?.hasFocus) {
+    if (isFollowingCursor && panes.getActiveView()?.hasFocus) {
       revealCursor();
     }
   });
@@ -123,6 +126,7 @@ export function createWorkspace({
       panes.showState(record.state);
       openDualPane();
       restoreScroll();
+      isFollowingCursor = isCursorVisible(panes.getActiveView());
     },
 
     hideRecord() {

@@ -10,6 +10,12 @@ function shouldCenterCursor(transaction) {
   );
 }
 
+function centerCursor(view) {
+  if (view.hasFocus && !view.composing) {
+    view.dispatch({scrollIntoView: true});
+  }
+}
+
 // Holds the typing line at the middle of the viewport.
 export const typewriterExtensions = [
   EditorView.editorAttributes.of({class: 'mode-typewriter'}),
@@ -27,11 +33,10 @@ export const typewriterExtensions = [
   ),
   EditorView.domEventObservers({
     compositionend(event, view) {
-      // CodeMirror reads the committed text before the next frame.
-      requestAnimationFrame(() => {
-        if (view.hasFocus && !view.composing) {
-          view.dispatch({scrollIntoView: true});
-        }
+      // CodeMirror reads the committed text before it measures, and accepts
+      // no transaction until the measurement is over.
+      view.requestMeasure({
+        read: () => queueMicrotask(() => centerCursor(view)),
       });
     },
   }),
