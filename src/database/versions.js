@@ -50,3 +50,10 @@ export async function getVersionText({database}, versionId) {
   );
   return row?.text ?? null;
 }
+
+export function saveWordCount({database}, versionId, wordCount) {
+  return database.execute('UPDATE versions SET word_count = ? WHERE id = ?', [
+    wordCount,
+    Number(versionId),
+  ]);
+}

@@ -26,14 +26,15 @@ export function normalizeLineEndings(rawText) {
   return {text, lineEnding, otherLineEndings};
 }
 
-// Moves the offsets through a ChangeSet, dropping the endings that it deletes.
-export function mapLineEndings(otherLineEndings, changeSet) {
-  return otherLineEndings
+// The format after a ChangeSet: offsets move, and deleted endings are dropped.
+export function mapLineEndings(format, changeSet) {
+  const otherLineEndings = format.otherLineEndings
     .map(({offset, lineEnding}) => ({
       offset: changeSet.mapPos(offset, 1, MapMode.TrackAfter),
       lineEnding,
     }))
     .filter(({offset}) => offset !== null);
+  return {...format, otherLineEndings};
 }
 
 export function restoreLineEndings(text, {lineEnding, otherLineEndings}) {

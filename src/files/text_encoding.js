@@ -32,8 +32,9 @@ export const NEW_SHEET_FORMAT = Object.freeze({
 export class InvalidText extends Error {
   name = 'InvalidText';
 
-  constructor({encoding, reason}) {
+  constructor({bytes, encoding, reason}) {
     super(`decodeSheet failed: encoding=${encoding} reason=${reason}`);
+    this.bytes = bytes;
     this.encoding = encoding;
   }
 }
@@ -53,11 +54,11 @@ export function decodeSheet(bytes) {
   try {
     rawText = CODECS[encoding].decodeBytes(bytes);
   } catch (error) {
-    throw new InvalidText({encoding, reason: error.message});
+    throw new InvalidText({bytes, encoding, reason: error.message});
   }
   // NUL marks binary data or UTF-16 without a BOM, and SQLite cuts text at it.
   if (rawText.includes('\0')) {
-    throw new InvalidText({encoding, reason: 'text contains NUL'});
+    throw new InvalidText({bytes, encoding, reason: 'text contains NUL'});
   }
   const hasBOM = rawText.startsWith(BOM);
   const {text, ...endings} = normalizeLineEndings(

@@ -3,7 +3,7 @@
 import {getParentPath} from '../../utils/paths';
 import {createDirectories} from '../file_names';
 import {createSheetCopy, createSheetFile} from '../sheet_files';
-import {encodeSheet, NEW_SHEET_FORMAT} from '../text_encoding';
+import {encodeSheet} from '../text_encoding';
 
 async function runOperation(session, operation) {
   try {
@@ -13,57 +13,69 @@ async function runOperation(session, operation) {
   }
 }
 
-// Keeps the current text as a version, then replaces it.
-async function replaceText(session, text, {reason, isUndoable}) {
+// Keeps the current text as a version, replaces it, and resolves to it.
+async function replaceText(session, text, reason) {
   const {buffer, journal, path} = session;
   await buffer.closeRevisionGap();
   const expectedRevision = buffer.revision;
-  await journal.addVersion(reason);
-  if (!(await buffer.requestText(text, {expectedRevision, isUndoable}))) {
+  const previousText = buffer.getText();
+  await journal.addVersion(reason, previousText);
+  if (!(await buffer.requestText(text, {expectedRevision, isUndoable: true}))) {
     throw new Error(
       `Text changed during replaceText: path=${path} expectedRevision=${expectedRevision}`,
     );
   }
+  return previousText;
 }
 
-// `choice` is 'mine', 'theirs' or 'both'. Resolves to {isResolved, copyFile}.
-// isResolved is false when the file is no longer the one that the writer saw.
+// Loads or saves the sheet, and rejects unless its file is then current.
+export async function requireCurrentFile(session) {
+  await session.saveText();
+  const {error, fileStatus, path} = session;
+  if (fileStatus !== 'current') {
+    throw (
+      error ??
+      new Error(`File is not current: path=${path} fileStatus=${fileStatus}`)
+    );
+  }
+}
+
+// Keeps both texts as versions, then applies `choice`: 'mine', 'theirs' or 'both'.
+// Resolves to the sheet file that 'both' creates, or null. Call it in the queue.
+export async function applyChoice(session, theirFile, choice) {
+  await session.journal.addVersion('conflict', theirFile.text);
+  if (choice === 'theirs') {
+    await replaceText(session, theirFile.text, 'conflict');
+    return null;
+  }
+  await session.journal.addVersion('conflict');
+  return choice === 'both'
+    ? createSheetCopy(session.libraryFiles, {
+        ...theirFile,
+        path: session.path,
+        label: 'conflict',
+      })
+    : null;
+}
+
+// Resolves to {isResolved, copyFile}. isResolved is false when the file is no
+// longer the one that the writer saw.
 export function resolveConflict(session, choice) {
-  const shownFile = session.conflictFile;
+  const shownText = session.conflictFile?.text;
   return runOperation(session, async () => {
     const theirFile = await session.readFile();
-    if (
-      session.fileStatus !== 'conflict' ||
-      theirFile.text !== shownFile.text
-    ) {
+    if (session.fileStatus !== 'conflict' || theirFile.text !== shownText) {
       return {isResolved: false, copyFile: null};
     }
-    await session.journal.addVersion('conflict', theirFile.text);
-    if (choice === 'theirs') {
-      await replaceText(session, theirFile.text, {
-        reason: 'conflict',
-        isUndoable: true,
-      });
-    } else {
-      await session.journal.addVersion('conflict');
-    }
-    const copyFile =
-      choice === 'both'
-        ? await createSheetCopy(session.libraryFiles, {
-            ...theirFile,
-            path: session.path,
-            label: 'conflict',
-          })
-        : null;
+    const copyFile = await applyChoice(session, theirFile, choice);
     session.adoptFile(theirFile);
     return {isResolved: true, copyFile};
   });
 }
 
+// Resolves to the text that was replaced.
 export function restoreText(session, text) {
-  return runOperation(session, () =>
-    replaceText(session, text, {reason: 'restore', isUndoable: true}),
-  );
+  return runOperation(session, () => replaceText(session, text, 'restore'));
 }
 
 export function saveManualVersion(session) {
@@ -76,18 +88,8 @@ export function saveManualVersion(session) {
 // Applies `getChanges(text)` and saves. Resolves to the number of changes, and
 // rejects unless they reached the file.
 export async function editText(session, getChanges) {
-  const assertFileIsCurrent = () => {
-    const {error, fileStatus, path} = session;
-    if (fileStatus !== 'current') {
-      throw (
-        error ??
-        new Error(`editText failed: path=${path} fileStatus=${fileStatus}`)
-      );
-    }
-  };
-  await session.saveText();
-  assertFileIsCurrent();
-  const changeCount = await runOperation(session, async () => {
+  await requireCurrentFile(session);
+  const changeCount = await session.enqueueTask(async () => {
     const {buffer, path} = session;
     const expectedRevision = buffer.revision;
     const changes = getChanges(buffer.getText());
@@ -104,21 +106,16 @@ export async function editText(session, getChanges) {
     }
     return changes.length;
   });
-  assertFileIsCurrent();
+  await requireCurrentFile(session);
   return changeCount;
 }
 
 // Writes the buffer to the path of a missing file.
 export function recreateFile(session) {
   return runOperation(session, async () => {
-    const {libraryFiles, path, baseFile, buffer} = session;
+    const {libraryFiles, path} = session;
     await createDirectories(libraryFiles, getParentPath(path));
-    const text = buffer.getText();
-    // The offsets of otherLineEndings are valid only for the base text.
-    const format =
-      text === baseFile?.text
-        ? baseFile.format
-        : {...(baseFile?.format ?? NEW_SHEET_FORMAT), otherLineEndings: []};
+    const {text, format} = session.takeSnapshot();
     session.adoptFile(
       await createSheetFile(libraryFiles, {path, text, format}),
     );
@@ -129,13 +126,13 @@ export function recreateFile(session) {
 // new sheet file.
 export function saveTextAsCopy(session) {
   return session.enqueueTask(() => {
-    const text = session.buffer.getText();
+    const {text, format} = session.takeSnapshot();
     return createSheetCopy(session.libraryFiles, {
       path: session.path,
       label: 'unsaved',
-      bytes: encodeSheet(text, NEW_SHEET_FORMAT),
+      bytes: encodeSheet(text, format),
       text,
-      format: NEW_SHEET_FORMAT,
+      format,
     });
   });
 }

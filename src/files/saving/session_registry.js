@@ -39,10 +39,16 @@ export class SessionRegistry {
     if (session.isDirty) {
       await session.saveText();
     }
-    const referenceCount = this.referenceCounts.get(session) - 1;
-    if (referenceCount > 0) {
-      this.referenceCounts.set(session, referenceCount);
-    } else {
+    this.referenceCounts.set(session, this.referenceCounts.get(session) - 1);
+    await this.closeUnusedSession(session);
+  }
+
+  // A session that holds the only copy of its text stays until a save succeeds.
+  async closeUnusedSession(session) {
+    if (
+      this.referenceCounts.get(session) === 0 &&
+      !session.journal.isTextOnlyInMemory()
+    ) {
       this.referenceCounts.delete(session);
       await session.closeSession();
     }
@@ -96,7 +102,12 @@ export class SessionRegistry {
     const dirtySessions = this.listSessions().filter(
       session => session.isDirty,
     );
-    await Promise.all(dirtySessions.map(session => session.saveText()));
+    await Promise.all(
+      dirtySessions.map(async session => {
+        await session.saveText();
+        await this.closeUnusedSession(session);
+      }),
+    );
   }
 
   // Runs the previous launch's pending writes through synchronizeFile, and

@@ -14,10 +14,11 @@ export class SheetBuffer {
   // {applyChanges, getText}: the requests of the same names in the protocol.
   editor = null;
 
-  constructor({text, onChange}) {
+  constructor({text, onChange, onRevisionGap}) {
     this.replica = Text.of(text.split('\n'));
     this.cachedText = text;
     this.onChange = onChange;
+    this.onRevisionGap = onRevisionGap;
     this.editorRevision = 0;
     makeObservable(this, {
       revision: observable,
@@ -59,7 +60,7 @@ export class SheetBuffer {
     if (baseRevision === this.revision) {
       this.applyChangeSet(ChangeSet.fromJSON(changes), this.editorRevision);
     } else {
-      this.onChange();
+      this.onRevisionGap();
     }
   }
 
@@ -107,19 +108,16 @@ export class SheetBuffer {
     return this.requestChanges({changes, expectedRevision, isUndoable});
   }
 
-  // What a write needs, unaffected by typing during that write.
-  takeSnapshot() {
-    return {
-      text: this.getText(),
-      changeCount: this.unsavedChanges.length,
-      changeSet: this.unsavedChanges.reduce((composed, next) =>
-        composed.compose(next),
-      ),
-    };
+  // One ChangeSet from the base text to the current text.
+  composeChanges() {
+    return this.unsavedChanges.reduce(
+      (composed, next) => composed.compose(next),
+      ChangeSet.empty(this.unsavedChanges[0]?.length ?? this.replica.length),
+    );
   }
 
-  markSaved(snapshot) {
-    this.unsavedChanges = this.unsavedChanges.slice(snapshot.changeCount);
+  markSaved(changeCount) {
+    this.unsavedChanges = this.unsavedChanges.slice(changeCount);
   }
 
   // Text from an earlier launch is unsaved against a base that is not known yet.

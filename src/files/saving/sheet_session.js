@@ -1,33 +1,24 @@
 import {action, makeObservable, observable} from 'mobx';
 import pLimit from 'p-limit';
 import {findUnwrittenText} from '../../database/pending_writes';
-import {areBytesEqual} from '../../utils/bytes';
 import {createDebouncer} from '../../utils/debounce';
-import {MAX_SHEET_SIZE} from '../../utils/limits';
-import {FileNotFound, FileTooLarge, WriteConflict} from '../errors';
+import {WriteConflict} from '../errors';
 import {mapLineEndings} from '../line_endings';
-import {readSheetBytes} from '../sheet_files';
 import {
   decodeForDisplay,
-  decodeSheet,
-  encodeSheet,
   getContentHash,
   InvalidText,
+  NEW_SHEET_FORMAT,
 } from '../text_encoding';
+import {
+  getFailureStatus,
+  readSheetFile,
+  replaceSheetFile,
+} from './file_transfer';
 import {SheetBuffer} from './sheet_buffer';
 import {TextJournal} from './text_journal';
 
 const AUTOSAVE_DELAYS = {delay: 1000, maxDelay: 5000};
-
-function getFailureStatus(error) {
-  if (error instanceof FileNotFound) {
-    return 'missing';
-  }
-  if (error instanceof InvalidText) {
-    return 'invalidText';
-  }
-  return error instanceof FileTooLarge ? 'tooLarge' : 'failed';
-}
 
 // Keeps one open sheet's buffer and its file in step. Loading, saving and polling
 // are one operation, synchronizeFile, and all file access goes through one queue.
@@ -91,7 +82,11 @@ export class SheetSession {
   }
 
   createBuffer(text) {
-    this.buffer = new SheetBuffer({text, onChange: this.autosave.scheduleCall});
+    this.buffer = new SheetBuffer({
+      text,
+      onChange: this.autosave.scheduleCall,
+      onRevisionGap: () => this.saveText(),
+    });
   }
 
   getBaseHash() {
@@ -102,7 +97,9 @@ export class SheetSession {
   setBaseFile(sheetFile) {
     this.baseFile = sheetFile;
     this.baseHash = null;
-    this.onFileChange({...sheetFile, path: this.path});
+    if (!this.isClosed) {
+      this.onFileChange({...sheetFile, path: this.path});
+    }
   }
 
   // Makes sheetFile the base; whatever the buffer has beyond it is unsaved.
@@ -120,6 +117,9 @@ export class SheetSession {
 
   // Records the text before it joins the queue, where a slow read may hold it up.
   async saveText() {
+    if (this.buffer?.hasRevisionGap()) {
+      await this.buffer.closeRevisionGap().catch(this.onError);
+    }
     this.autosave.cancelCall();
     await Promise.all([this.recordText(), this.synchronizeFile()]);
   }
@@ -142,6 +142,9 @@ export class SheetSession {
       this.autosave.scheduleCall();
       return;
     }
+    if (error instanceof InvalidText && this.buffer === null) {
+      this.createBuffer(decodeForDisplay(error.bytes));
+    }
     this.setFileStatus(getFailureStatus(error), {error});
     if (this.fileStatus === 'failed') {
       this.onError(error);
@@ -153,6 +156,9 @@ export class SheetSession {
       await this.recoverUnwrittenText();
     }
     const sheetFile = await this.readFile();
+    if (this.isClosed) {
+      return;
+    }
     if (this.buffer === null) {
       this.setBaseFile(sheetFile);
       this.createBuffer(sheetFile.text);
@@ -179,26 +185,9 @@ export class SheetSession {
     }
   }
 
-  // Content that was decoded before keeps its identity, and is not decoded again.
-  async readFile() {
-    const {bytes, modifiedAt} = await readSheetBytes(
-      this.libraryFiles,
-      this.path,
-    );
-    const knownFile = [this.baseFile, this.conflictFile].find(
-      sheetFile => sheetFile !== null && areBytesEqual(sheetFile.bytes, bytes),
-    );
-    if (knownFile !== undefined) {
-      return {...knownFile, modifiedAt};
-    }
-    try {
-      return {bytes, modifiedAt, ...decodeSheet(bytes)};
-    } catch (error) {
-      if (this.buffer === null) {
-        this.createBuffer(decodeForDisplay(bytes));
-      }
-      throw error;
-    }
+  readFile() {
+    const knownFiles = [this.baseFile, this.conflictFile].filter(Boolean);
+    return readSheetFile(this.libraryFiles, this.path, knownFiles);
   }
 
   // True when the file holds no text that the buffer has not seen.
@@ -213,9 +202,11 @@ export class SheetSession {
 
   // Resolves to false when the buffer has unsaved edits, or gains one meanwhile.
   async reloadFile(sheetFile) {
-    if (this.isDirty) {
+    if (this.isDirty && this.buffer.getText() !== this.baseFile?.text) {
       return false;
     }
+    // Edits that cancel each other out are no reason for a conflict.
+    this.buffer.setBaseText(this.buffer.getText());
     const expectedRevision = this.buffer.revision;
     await this.journal.archiveText();
     const isApplied = await this.buffer.requestText(sheetFile.text, {
@@ -228,39 +219,32 @@ export class SheetSession {
     return isApplied;
   }
 
+  // What a write needs, unaffected by typing during that write.
+  takeSnapshot() {
+    const {buffer} = this;
+    const baseFormat = this.baseFile?.format ?? NEW_SHEET_FORMAT;
+    return {
+      text: buffer.getText(),
+      format: mapLineEndings(baseFormat, buffer.composeChanges()),
+      changeCount: buffer.unsavedChanges.length,
+    };
+  }
+
   // Expects baseFile to be the file on disk.
   async writeBuffer() {
     if (this.isDirty) {
-      const snapshot = this.buffer.takeSnapshot();
+      const {text, format, changeCount} = this.takeSnapshot();
       await this.recordText();
-      if (snapshot.text !== this.baseFile.text) {
-        await this.writeSnapshot(snapshot);
+      const {path, baseFile: previousFile} = this;
+      if (text !== previousFile.text && !this.isClosed) {
+        const content = {path, text, format, previousFile};
+        this.setBaseFile(await replaceSheetFile(this.libraryFiles, content));
       }
-      this.buffer.markSaved(snapshot);
+      if (text === this.baseFile.text) {
+        this.buffer.markSaved(changeCount);
+      }
     }
     this.setFileStatus('current');
-  }
-
-  async writeSnapshot({text, changeSet}) {
-    const baseFormat = this.baseFile.format;
-    const format = {
-      ...baseFormat,
-      otherLineEndings: mapLineEndings(baseFormat.otherLineEndings, changeSet),
-    };
-    const bytes = encodeSheet(text, format);
-    if (bytes.length > MAX_SHEET_SIZE) {
-      throw new FileTooLarge({
-        path: this.path,
-        size: bytes.length,
-        maxSize: MAX_SHEET_SIZE,
-      });
-    }
-    const {modifiedAt} = await this.libraryFiles.replaceFile(
-      this.path,
-      bytes,
-      this.baseFile,
-    );
-    this.setBaseFile({bytes, modifiedAt, text, format});
   }
 
   // Stops all further work. Text that is still unsaved stays in pending_writes.

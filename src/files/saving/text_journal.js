@@ -12,6 +12,8 @@ export class TextJournal {
   hasEdits = false;
   // Identifies the last stored row, so that an unchanged one is not stored again.
   storedRowKey = null;
+  // The buffer's revision in the last row that the database accepted.
+  storedRevision = null;
   versionTimer = null;
 
   constructor({scope, session, onError}) {
@@ -22,6 +24,12 @@ export class TextJournal {
 
   addVersion(reason, text = this.session.buffer.getText()) {
     return addVersion(this.scope, {sheetPath: this.session.path, reason, text});
+  }
+
+  // True when neither the file nor the database has the text, as on a full disk.
+  isTextOnlyInMemory() {
+    const {isDirty, buffer} = this.session;
+    return isDirty && this.storedRevision !== buffer.revision;
   }
 
   async recordText() {
@@ -35,7 +43,8 @@ export class TextJournal {
     }
     const baseHash = this.session.getBaseHash();
     const isWritten = !buffer.isDirty;
-    const rowKey = `${buffer.revision}:${baseHash}:${isWritten}`;
+    const {revision} = buffer;
+    const rowKey = `${revision}:${baseHash}:${isWritten}`;
     if (rowKey === this.storedRowKey) {
       return;
     }
@@ -51,6 +60,7 @@ export class TextJournal {
         editedAt: buffer.editedAt,
         text: buffer.getText(),
       });
+      this.storedRevision = revision;
     } catch (error) {
       this.storedRowKey = null;
       throw error;

@@ -1,0 +1,97 @@
+import {createPruneStatement} from './versions';
+
+const EXCERPT_SOURCE_LENGTH = 2000;
+const EXTERNAL_ROW_CONDITION =
+  'library_id = ?1 AND sheet_path = ?2 AND is_external = 1';
+
+// The file at sheetPath may hold other text than the row does, so the row's text
+// becomes a version.
+function createArchiveStatements(libraryId, sheetPath) {
+  const parameters = [libraryId, sheetPath];
+  return [
+    {
+      sql: `INSERT INTO versions (library_id, sheet_path, created_at, reason, text)
+        SELECT library_id, sheet_path, deleted_at, 'interval', text
+        FROM deleted_sheets
+        WHERE ${EXTERNAL_ROW_CONDITION} AND NOT EXISTS (
+          SELECT 1 FROM versions WHERE library_id = ?1 AND sheet_path = ?2
+            AND versions.text = deleted_sheets.text)`,
+      parameters,
+    },
+    createPruneStatement(libraryId, sheetPath),
+    {
+      sql: `DELETE FROM deleted_sheets WHERE ${EXTERNAL_ROW_CONDITION}`,
+      parameters,
+    },
+  ];
+}
+
+// `sheets` is [{path, text, format}]. isExternal means that another app or device
+// removed the files; a path has at most one such row.
+export function addDeletedSheets({database, libraryId}, sheets, {isExternal}) {
+  return database.executeBatch(
+    sheets.flatMap(({path, text, format}) => [
+      {
+        sql: `DELETE FROM deleted_sheets
+          WHERE library_id = ? AND sheet_path = ? AND text = ?`,
+        parameters: [libraryId, path, text],
+      },
+      ...createArchiveStatements(libraryId, path),
+      {
+        sql: `INSERT INTO deleted_sheets
+            (library_id, sheet_path, deleted_at, is_external, format_json, text)
+          VALUES (?, ?, ?, ?, ?, ?)`,
+        parameters: [
+          libraryId,
+          path,
+          Date.now(),
+          Number(isExternal),
+          format ? JSON.stringify(format) : null,
+          text,
+        ],
+      },
+    ]),
+  );
+}
+
+// For a path whose externally removed file has returned.
+export function archiveExternalDeletion({database, libraryId}, sheetPath) {
+  return database.executeBatch(createArchiveStatements(libraryId, sheetPath));
+}
+
+// Newest first, each with only the start of its text.
+export async function listDeletedSheets({database, libraryId}) {
+  const rows = await database.execute(
+    `SELECT id, sheet_path AS path, deleted_at AS deletedAt,
+       is_external AS isExternal,
+       substr(text, 1, ${EXCERPT_SOURCE_LENGTH}) AS leadingText
+     FROM deleted_sheets WHERE library_id = ? ORDER BY deleted_at DESC, id DESC`,
+    [libraryId],
+  );
+  return rows.map(row => ({...row, isExternal: row.isExternal === 1}));
+}
+
+// Resolves to {text, format}, where format is null when it was not known.
+export async function findDeletedContent({database}, id) {
+  const [row] = await database.execute(
+    'SELECT text, format_json FROM deleted_sheets WHERE id = ?',
+    [id],
+  );
+  return row ? {text: row.text, format: JSON.parse(row.format_json)} : null;
+}
+
+export function removeDeletedSheet({database}, id) {
+  return database.execute('DELETE FROM deleted_sheets WHERE id = ?', [id]);
+}
+
+// Whether a deleted sheet or unsaved text still needs the path's versions.
+export async function isPathReferenced({database, libraryId}, sheetPath) {
+  const rows = await database.execute(
+    `SELECT 1 FROM deleted_sheets WHERE library_id = ?1 AND sheet_path = ?2
+     UNION ALL
+     SELECT 1 FROM pending_writes
+     WHERE library_id = ?1 AND sheet_path = ?2 AND is_written = 0`,
+    [libraryId, sheetPath],
+  );
+  return rows.length > 0;
+}
