@@ -3,6 +3,8 @@ import {NodeType, Tree} from '@lezer/common';
 // Inline parsing of a longer paragraph would delay every keystroke in it, so
 // its markup stays unformatted.
 const MAX_INLINE_LENGTH = 100000;
+// Text without a match is plain: every inline construct needs one.
+const POSSIBLE_MARKUP_PATTERN = /[#%&*:<=@[\\_`~]|www\.| \n/;
 
 // An anonymous node whose children are parsed when a cursor first enters it.
 class DeferredTree extends Tree {
@@ -77,7 +79,10 @@ export function deferInlineParsing(parser) {
   );
 
   function createParagraphTree(text) {
-    if (text.length > MAX_INLINE_LENGTH) {
+    if (
+      text.length > MAX_INLINE_LENGTH ||
+      !POSSIBLE_MARKUP_PATTERN.test(text)
+    ) {
       return new Tree(paragraphType, [], [], text.length);
     }
     const content = new DeferredTree(inlineParser, text);

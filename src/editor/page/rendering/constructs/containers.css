@@ -76,11 +76,12 @@
   color: var(--color-link, var(--color-accent));
   font-size: 0.88em;
   font-weight: 700;
+  line-height: 1;
 }
 .md-prefix-note::after {
   content: '';
   position: absolute;
-  inset-block: -22px;
+  inset-block: -14px;
   inset-inline: -16px 0;
 }
 

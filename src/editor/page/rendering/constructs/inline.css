@@ -99,3 +99,13 @@
 [data-footnote-note]:active {
   opacity: 0.6;
 }
+
+/* CodeMirror puts a caret placeholder on each side of a hidden marker, where a
+   line could then break. A caret there reveals the marker, so none is needed.
+   The rules are separate because an older web view drops one that uses :has. */
+span[contenteditable='false']:empty:not([class]) + img.cm-widgetBuffer {
+  display: none;
+}
+img.cm-widgetBuffer:has(+ span[contenteditable='false']:empty:not([class])) {
+  display: none;
+}

@@ -2,6 +2,8 @@ import {countColumn, findColumn} from '@codemirror/state';
 import {getFootnoteNumber} from '../definitions';
 import {getLineBlocks} from '../syntax';
 
+// Five spaces or more after a marker start indented code.
+const MARKER_SPACING_PATTERN = /^(?: {1,4}(?=\S)|[ \t])/;
 const TAB_SIZE = 4;
 const NOTE_INDENT_COLUMNS = 4;
 // Widths are in units of the text size.
@@ -59,7 +61,7 @@ class PrefixReader {
 
   skipMarker(marker) {
     this.index = marker.to - this.line.from;
-    this.skipPattern(/^[ \t]/);
+    this.skipPattern(MARKER_SPACING_PATTERN);
   }
 
   readQuote() {
@@ -84,7 +86,11 @@ class PrefixReader {
     if (isFirstLine) {
       this.skipMarker(marker);
     } else {
-      const itemStart = this.state.sliceDoc(item.from, marker.to + 1);
+      const [spacing = ' '] =
+        MARKER_SPACING_PATTERN.exec(
+          this.state.sliceDoc(marker.to, marker.to + 5),
+        ) ?? [];
+      const itemStart = this.state.sliceDoc(item.from, marker.to) + spacing;
       this.skipIndent(countColumn(itemStart, TAB_SIZE));
     }
     if (isOrdered || !taskMarker) {
