@@ -23,6 +23,14 @@ const Editor = types
     shownTab: null,
   }))
   .views(self => ({
+    get canGoBack() {
+      const {find, layout, links} = getRoot(self);
+      return (
+        !layout.isLibraryVisible ||
+        (layout.isEditorVisible && (find.isOpen || links.canGoBack))
+      );
+    },
+
     // Dual falls back to Formatted while there is no room for it.
     getViewOptions(tab) {
       const {view, focusMode, typewriter, composition} = tab.editorState;
@@ -167,6 +175,19 @@ const Editor = types
           HOST_COMMAND_HANDLERS[commandId](root);
         } else {
           self.sendMessage('runCommand', {commandId});
+        }
+      },
+
+      // Undoes the last step that led here: a bar, a mode, a link or the sheet.
+      goBack() {
+        if (root.find.isOpen) {
+          root.find.closeFind();
+        } else if (root.layout.isComposing) {
+          self.runCommand('toggleComposition');
+        } else if (root.links.canGoBack) {
+          root.links.goBack();
+        } else {
+          root.layout.showLibrary();
         }
       },
 

@@ -109,10 +109,7 @@ const Library = types
           root.reportError(error);
         }
         if (self.isOpen) {
-          dialogs.showDialog({
-            ...LIBRARY_PROBLEMS[problem],
-            buttons: [{id: 'ok', label: 'OK', style: 'default'}],
-          });
+          root.showNotice(LIBRARY_PROBLEMS[problem]);
         } else {
           yield self.closeLibrary();
           self.problem = problem;

@@ -73,11 +73,10 @@ const RootStore = types
     function* setDatabaseAside() {
       yield sqlite.setDatabaseAside(DATABASE_FILE_NAME);
       self.database = yield openDatabase(sqlite);
-      dialogs.showDialog({
+      self.showNotice({
         title: 'Deckle had to start a new database',
         message:
           'Your sheets are safe in your folder. Versions, goals and settings start afresh; the old database is still on this device.',
-        buttons: [{id: 'ok', label: 'OK', style: 'default'}],
       });
     }
 
@@ -123,6 +122,11 @@ const RootStore = types
 
       setForeground(isInForeground) {
         self.isInForeground = isInForeground;
+      },
+
+      showNotice({title, message}) {
+        const buttons = [{id: 'ok', label: 'OK', style: 'default'}];
+        dialogs.showDialog({title, message, buttons});
       },
 
       // The one destination of caught errors. `userMessage` is shown as a toast.

@@ -1,7 +1,15 @@
 import {flow, getRoot, getSnapshot, types} from 'mobx-state-tree';
 import {loadSettings, saveSettings} from '../database/settings';
 import {FONTS} from '../theme/fonts';
+import {adaptColor} from '../theme/swatches';
 import {resolveTheme, THEMES} from '../theme/themes';
+import {
+  COLOR_ELEMENTS,
+  formatSetting,
+  NUMBER_SETTINGS,
+  parseHexColor,
+  parseSetting,
+} from '../utils/setting_rules';
 
 const Settings = types
   .model('Settings', {
@@ -22,11 +30,26 @@ const Settings = types
       return resolveTheme(self.theme, getRoot(self).layout.colorScheme);
     },
 
+    get elementColors() {
+      const {isDark} = self.resolvedTheme;
+      return Object.fromEntries(
+        Object.entries(self.colors).map(([element, color]) => [
+          element,
+          adaptColor(color, isDark),
+        ]),
+      );
+    },
+
+    getElementColor(element) {
+      const {token} = COLOR_ELEMENTS[element];
+      return self.elementColors[element] ?? self.resolvedTheme.colors[token];
+    },
+
     // The payload of the editor page's setAppearance message.
     get appearance() {
       return {
         ...self.resolvedTheme,
-        elementColors: self.colors,
+        elementColors: self.elementColors,
         fontId: self.font,
         size: Math.round(self.size * getRoot(self).layout.fontScale),
         lineSpacing: self.lineSpacing,
@@ -51,6 +74,54 @@ const Settings = types
       saveSettings(root.database, getSnapshot(self)).catch(error =>
         root.reportError(error, "Couldn't save your settings"),
       );
+    },
+
+    // A null color restores the theme's.
+    setElementColor(element, color) {
+      const entries = Object.entries({...self.colors, [element]: color});
+      self.updateSettings({
+        colors: Object.fromEntries(entries.filter(entry => entry[1] !== null)),
+      });
+    },
+
+    promptForColor(element) {
+      getRoot(self).prompt.askForText({
+        title: COLOR_ELEMENTS[element].label,
+        label: 'Hex colour',
+        initialText: self.getElementColor(element),
+        confirmLabel: 'Set',
+        submitText(text) {
+          const color = parseHexColor(text);
+          if (color === null) {
+            return 'Enter a colour like #1F56B3';
+          }
+          self.setElementColor(element, color);
+          return null;
+        },
+      });
+    },
+
+    promptForNumber(name) {
+      const {label, min, max, decimalCount} = NUMBER_SETTINGS[name];
+      const range = `${formatSetting(name, min)} to ${formatSetting(
+        name,
+        max,
+      )}`;
+      getRoot(self).prompt.askForText({
+        title: label,
+        label: `From ${range}`,
+        initialText: formatSetting(name, self[name]),
+        inputMode: decimalCount === 0 ? 'numeric' : 'decimal',
+        confirmLabel: 'Set',
+        submitText(text) {
+          const value = parseSetting(name, text);
+          if (value === null) {
+            return `Enter a number from ${range}`;
+          }
+          self.updateSettings({[name]: value});
+          return null;
+        },
+      });
     },
 
     // The font follows the theme, unless the writer has chosen another.

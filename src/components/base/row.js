@@ -6,6 +6,7 @@ import Touchable from './touchable';
 // A row of a Card. `children` go at its trailing end, after `value`.
 export default function Row({
   title,
+  titleStyle,
   subtitle,
   value,
   icon,
@@ -25,7 +26,7 @@ export default function Row({
       {...containerProps}>
       {icon && <Icon name={icon} size={20} color={iconColor} />}
       <View style={styles.titles}>
-        <Label color={color} numberOfLines={2}>
+        <Label color={color} numberOfLines={2} style={titleStyle}>
           {title}
         </Label>
         {subtitle ? (

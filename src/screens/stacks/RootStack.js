@@ -11,6 +11,7 @@ import PromptScreen from '../prompt/Prompt';
 import QuickOpenScreen from '../search/QuickOpen';
 import SettingsScreen from '../settings/Settings';
 import TableEditorScreen from '../tables/TableEditor';
+import OpenSheetsScreen from '../tabs/OpenSheets';
 import VersionsScreen from '../versions/Versions';
 import WelcomeScreen from '../welcome/Welcome';
 import WorkspaceScreen from '../workspace/Workspace';
@@ -45,6 +46,7 @@ function RootStack() {
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
             <Stack.Screen name="Move" component={MoveScreen} />
+            <Stack.Screen name="OpenSheets" component={OpenSheetsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="TableEditor" component={TableEditorScreen} />
             <Stack.Screen name="Versions" component={VersionsScreen} />

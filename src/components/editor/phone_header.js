@@ -4,30 +4,37 @@ import {HEADER_HEIGHT, MAX_BAR_FONT_SCALE} from '../../theme/metrics';
 import IconButton from '../base/icon_button';
 import Label from '../base/label';
 import {useStore} from '../base/store_context';
+import Touchable from '../base/touchable';
+import DashboardButton from '../header/dashboard_button';
+import MoreButton from '../header/more_button';
 import ViewSwitcher from '../header/view_switcher';
 import SheetStatus from './sheet_status';
 
-function EditorHeader({tab}) {
-  const {layout} = useStore();
+function PhoneHeader({tab}) {
+  const {editor, navigation} = useStore();
   return (
     <View style={styles.header}>
       <IconButton
         icon="chevron-left"
         label="Back"
         size={26}
-        onPress={layout.showLibrary}
+        onPress={() => editor.goBack()}
       />
-      <View style={styles.titles}>
+      <Touchable
+        accessibilityHint="Shows the open sheets"
+        onPress={() => navigation.openScreen('OpenSheets')}
+        style={styles.titles}>
         <Label
-          role="heading"
           variant="rowTitle"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {tab.name}
         </Label>
         <SheetStatus tab={tab} />
-      </View>
-      <ViewSwitcher tab={tab} showsIcons={!layout.isTablet} />
+      </Touchable>
+      <ViewSwitcher tab={tab} showsIcons />
+      <DashboardButton tab={tab} />
+      <MoreButton tab={tab} />
     </View>
   );
 }
@@ -39,7 +46,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingRight: 4,
   },
-  titles: {flex: 1, paddingRight: 8},
+  titles: {flex: 1, justifyContent: 'center', paddingRight: 8},
 });
 
-export default observer(EditorHeader);
+export default observer(PhoneHeader);

@@ -1,0 +1,67 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const PROJECT_DIRECTORY = path.join(__dirname, '..');
+const FONTS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets', 'fonts');
+const FONT_LICENSE_SUFFIX = '-LICENSE.txt';
+
+// Their dependencies are tools and type definitions, which the app does not ship.
+const UNEXPANDED_PACKAGE_NAMES = ['react-native', 'react-native-nitro-sqlite'];
+
+function readManifest(directory) {
+  return JSON.parse(
+    fs.readFileSync(path.join(directory, 'package.json'), 'utf8'),
+  );
+}
+
+// Follows Node's lookup, which require.resolve refuses for packages with `exports`.
+function findPackageDirectory(packageName, fromDirectory) {
+  const directory = path.join(fromDirectory, 'node_modules', packageName);
+  const parentDirectory = path.dirname(fromDirectory);
+  return fs.existsSync(directory) || parentDirectory === fromDirectory
+    ? directory
+    : findPackageDirectory(packageName, parentDirectory);
+}
+
+function readLicenseText(directory) {
+  const fileName = fs
+    .readdirSync(directory)
+    .find(name => /^licen[cs]e/i.test(name));
+  return fileName
+    ? fs.readFileSync(path.join(directory, fileName), 'utf8')
+    : '';
+}
+
+function collectPackages(directory, entriesByName) {
+  for (const name of Object.keys(readManifest(directory).dependencies ?? {})) {
+    if (!entriesByName.has(name) && !name.startsWith('@types/')) {
+      const packageDirectory = findPackageDirectory(name, directory);
+      entriesByName.set(name, {
+        name,
+        license: readManifest(packageDirectory).license,
+        text: readLicenseText(packageDirectory),
+      });
+      if (!UNEXPANDED_PACKAGE_NAMES.includes(name)) {
+        collectPackages(packageDirectory, entriesByName);
+      }
+    }
+  }
+  return entriesByName;
+}
+
+// Returns {name, license, text} for each bundled font and runtime package.
+function buildLicenses() {
+  const fonts = fs
+    .readdirSync(FONTS_DIRECTORY)
+    .filter(fileName => fileName.endsWith(FONT_LICENSE_SUFFIX))
+    .map(fileName => ({
+      name: fileName.slice(0, -FONT_LICENSE_SUFFIX.length),
+      license: 'OFL-1.1',
+      text: fs.readFileSync(path.join(FONTS_DIRECTORY, fileName), 'utf8'),
+    }));
+  const packages = [...collectPackages(PROJECT_DIRECTORY, new Map()).values()];
+  packages.sort((first, second) => first.name.localeCompare(second.name));
+  return [...fonts, ...packages];
+}
+
+module.exports = {buildLicenses};

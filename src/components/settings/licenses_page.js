@@ -1,0 +1,48 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import licenses from '../../../generated/licenses';
+import {SCREEN_MARGIN} from '../../theme/metrics';
+import Card from '../base/card';
+import Label from '../base/label';
+import Row from '../base/row';
+
+export default function LicensesPage() {
+  const [expandedName, setExpandedName] = useState(null);
+
+  function renderEntry({item: {name, license, text}}) {
+    const isExpanded = name === expandedName;
+    return (
+      <Card style={styles.card}>
+        <Row
+          title={name}
+          subtitle={license}
+          aria-expanded={isExpanded}
+          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setExpandedName(isExpanded ? null : name)}
+        />
+        {isExpanded && (
+          <Label variant="caption" color="secondaryText" style={styles.text}>
+            {text.trim() || `Used under the ${license} licence.`}
+          </Label>
+        )}
+      </Card>
+    );
+  }
+
+  return (
+    <FlashList
+      data={licenses}
+      extraData={expandedName}
+      keyExtractor={entry => entry.name}
+      renderItem={renderEntry}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4},
+  card: {marginBottom: 8},
+  text: {padding: 14},
+});
