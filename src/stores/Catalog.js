@@ -14,13 +14,14 @@ import {
   flattenTree,
 } from '../files/indexing/trees';
 import {createLinkResolver} from '../markdown/link_resolution';
+import {formatNumber} from '../utils/formatting';
 import {MAX_DIRECTORY_DEPTH, MAX_SHEET_COUNT} from '../utils/limits';
 
 const LIMIT_MESSAGES = {
-  sheetCount: `This folder holds more than ${MAX_SHEET_COUNT.toLocaleString(
-    'en-GB',
+  sheetCount: `This folder holds more than ${formatNumber(
+    MAX_SHEET_COUNT,
   )} sheets, the most that Deckle can show.`,
-  directoryDepth: `Groups more than ${MAX_DIRECTORY_DEPTH} levels deep aren’t shown.`,
+  directoryDepth: `Groups more than ${MAX_DIRECTORY_DEPTH} levels deep aren't shown.`,
 };
 
 function createClosedState() {
@@ -101,6 +102,11 @@ const Catalog = types
           ? undefined
           : self.libraryIndex.index.getSheet(path);
       },
+      getSheets(paths) {
+        return self.sheets.length === 0
+          ? []
+          : paths.map(self.libraryIndex.index.getSheet).filter(Boolean);
+      },
       findAttachment(fileName, fromPath) {
         return attachmentFinder.get()(fileName, fromPath);
       },
@@ -128,7 +134,7 @@ const Catalog = types
             })
           : [];
       },
-      async searchSheets({query, scope = 'all', offset}) {
+      async searchSheets({query, scope = 'all', offset, count}) {
         return self.libraryIndex
           ? searchIndex({
               index: self.libraryIndex.index,
@@ -137,6 +143,7 @@ const Catalog = types
               query,
               scope,
               offset,
+              count,
             })
           : {results: [], hasMore: false};
       },

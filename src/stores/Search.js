@@ -158,7 +158,11 @@ const Search = LibraryScoped.named('Search')
                 .findMatchRange({path, query})
                 .catch(root.reportError)
             : null;
-        yield root.tabs.openSheet(path, {range: range ?? undefined});
+        // The editor shows its selection only while it has the focus.
+        yield root.tabs.openSheet(
+          path,
+          range ? {range, shouldFocus: true} : {},
+        );
       }),
 
       loadRecentPaths: flow(function* () {

@@ -1,45 +1,65 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
-import Button from '../base/button';
-import EmptyState from '../base/empty_state';
-import Row from '../base/row';
+import {StyleSheet, View} from 'react-native';
+import {getCollectionKey} from '../../stores/browsing/collections';
+import {useBackButton} from '../base/back_button_handler';
 import {useStore} from '../base/store_context';
+import DeletedSheetList from '../deleted_sheets/deleted_sheet_list';
+import KeyboardSafeView from '../keyboard/keyboard_safe_view';
+import SearchBar from '../search/search_bar';
+import SearchResults from '../search/search_results';
+import ChipRow from './chip_row';
+import LibraryHeader from './library_header';
+import NewSheetButton from './new_sheet_button';
+import ScanNotice from './scan_notice';
+import SheetList from './sheet_list';
 
 function LibraryPane() {
-  const {catalog, library, organizer, tabs} = useStore();
-  const newSheetButton = (
-    <Button
-      label="New sheet"
-      icon="square-pen"
-      onPress={() => organizer.promptForNewSheet('')}
-    />
+  const {browser, layout, navigation, search} = useStore();
+  const {hasSheets, collection} = browser;
+  const collectionKey = getCollectionKey(collection);
+  const isDeletedList = collection.kind === 'deleted';
+  const isBrowsing = !search.isActive;
+  const hasChips =
+    !layout.hasTreeColumn &&
+    (hasSheets || browser.chips.length > 0) &&
+    isBrowsing;
+
+  // On a phone, Back from the editor belongs to the editor.
+  useBackButton(
+    isBrowsing &&
+      browser.parentCollection !== null &&
+      !layout.isEditorVisible &&
+      navigation.currentScreenName === 'Workspace',
+    browser.selectParentCollection,
   );
-  if (catalog.sheets.length === 0) {
-    return (
-      <EmptyState
-        icon="feather"
-        title="No sheets yet"
-        message={`Each sheet is a plain Markdown file in your ${library.name} folder.`}>
-        {newSheetButton}
-      </EmptyState>
-    );
-  }
+
   return (
-    <>
-      {newSheetButton}
-      <FlashList
-        data={catalog.sheets}
-        keyExtractor={sheet => sheet.path}
-        renderItem={({item}) => (
-          <Row
-            title={item.name}
-            aria-label={item.name}
-            onPress={() => tabs.openSheet(item.path)}
-          />
-        )}
-      />
-    </>
+    <View style={styles.fill}>
+      {isBrowsing && <LibraryHeader hasSheets={hasSheets} />}
+      {(hasSheets || search.isActive) && <SearchBar />}
+      {hasChips && <ChipRow key={collectionKey} />}
+      {!isDeletedList && <ScanNotice />}
+      {search.isActive && (
+        <KeyboardSafeView>
+          <SearchResults />
+        </KeyboardSafeView>
+      )}
+      {isBrowsing && (
+        <View style={styles.fill}>
+          {isDeletedList ? (
+            <DeletedSheetList />
+          ) : (
+            <SheetList key={`${collectionKey}:${browser.sortOrder}`} />
+          )}
+        </View>
+      )}
+      {isBrowsing && hasSheets && !layout.isTablet && (
+        <NewSheetButton isFloating />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({fill: {flex: 1}});
 
 export default observer(LibraryPane);

@@ -1,6 +1,6 @@
 import {selectBacklinks} from '../../database/index/reads';
 import {getComparisonKey, getSheetName} from '../../utils/paths';
-import {compareNames} from './trees';
+import {sortByName} from './name_order';
 
 // The links in other sheets that resolve to `path`, by the name of their sheet.
 export async function findBacklinks({index, linkResolver, path}) {
@@ -8,14 +8,15 @@ export async function findBacklinks({index, linkResolver, path}) {
     selectBacklinks,
     getComparisonKey(getSheetName(path)),
   );
-  return rows
+  const backlinks = rows
     .map(row => ({...row, sheet: index.getSheetById(row.sheetId)}))
     .filter(
       ({sheet, link}) =>
         sheet &&
         sheet.path !== path &&
         linkResolver.resolveLink(link, sheet.path)?.path === path,
-    )
-    .sort((first, second) => compareNames(first.sheet.name, second.sheet.name))
-    .map(({sheet, context, label}) => ({fromPath: sheet.path, context, label}));
+    );
+  return sortByName(backlinks, ({sheet}) => sheet.name).map(
+    ({sheet, context, label}) => ({fromPath: sheet.path, context, label}),
+  );
 }

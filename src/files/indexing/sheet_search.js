@@ -93,19 +93,29 @@ function createResult({sheet, match, terms, scope}) {
     matchedTags: searchesTags
       ? sheet.tags.filter(tag => findTermRanges(`#${tag}`, terms).length > 0)
       : [],
-    snippet: snippet || {text: sheet.excerpt, ranges: []},
+    // A title that repeats the name says less than the excerpt.
+    snippet:
+      snippet && snippet.text !== sheet.name
+        ? snippet
+        : {text: sheet.excerpt, ranges: findTermRanges(sheet.excerpt, terms)},
     matchCount: match?.matchCount ?? 0,
   };
 }
 
-// One page of `{sheet, nameRanges, matchedTags, snippet, matchCount}`, starting
+// `count` results `{sheet, nameRanges, matchedTags, snippet, matchCount}`, starting
 // at `offset`. `scope` is all, names, tags or text.
-export async function searchIndex({query, scope, offset = 0, ...sources}) {
+export async function searchIndex({
+  query,
+  scope,
+  offset = 0,
+  count = SEARCH_PAGE_SIZE,
+  ...sources
+}) {
   const terms = parseQueryTerms(query);
   if (terms.length === 0) {
     return {results: [], hasMore: false};
   }
-  const end = offset + SEARCH_PAGE_SIZE;
+  const end = offset + count;
   const sheets = await findSheets({...sources, terms, scope, limit: end + 1});
   const page = sheets.slice(offset, end);
   const matches =

@@ -4,18 +4,9 @@ import {
   getParentPath,
   isPathWithin,
 } from '../../utils/paths';
+import {sortByName} from './name_order';
 
 const ASSETS_DIRECTORY_NAME = 'assets';
-
-// Natural order: 2 before 10, regardless of case and accents.
-export const compareNames = new Intl.Collator(undefined, {
-  numeric: true,
-  sensitivity: 'base',
-}).compare;
-
-function sortNodes(nodes) {
-  return nodes.sort((first, second) => compareNames(first.name, second.name));
-}
 
 // `nodes` and all their descendants, each parent before its children.
 export function flattenTree(nodes, isExpanded = () => true) {
@@ -64,7 +55,7 @@ export function buildGroupTree(directoryPaths, sheetPaths) {
     }
   }
   const roots = [];
-  for (const group of sortNodes([...groups.values()])) {
+  for (const group of sortByName([...groups.values()])) {
     if (!isImageDirectory(group)) {
       (groups.get(group.parentPath)?.children ?? roots).push(group);
     }
@@ -115,7 +106,7 @@ export function buildTagTree(sheets) {
     }
   }
   const roots = [];
-  for (const node of sortNodes([...nodesByKey.values()])) {
+  for (const node of sortByName([...nodesByKey.values()])) {
     (nodesByKey.get(node.parent)?.children ?? roots).push(node);
   }
   return roots;

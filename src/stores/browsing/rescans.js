@@ -1,5 +1,6 @@
 import {reaction} from 'mobx';
 import {getEnv} from 'mobx-state-tree';
+import {updateLastScan} from '../../database/libraries';
 import {createDebouncer} from '../../utils/debounce';
 
 const POLL_INTERVAL_MS = 10 * 1000;
@@ -42,10 +43,17 @@ function startPolling(root) {
 // Scans now, on resume and after watch events, and polls the visible group.
 // Returns the functions that stop this.
 export function startRescans(root) {
-  function scanLibrary() {
-    if (root.isInForeground) {
-      root.browser.updateToday();
-      root.catalog.scanLibrary();
+  const {browser, catalog, library} = root;
+  const {scope} = library;
+
+  async function scanLibrary() {
+    if (!root.isInForeground) {
+      return;
+    }
+    browser.updateToday();
+    await catalog.scanLibrary();
+    if (catalog.hasListed && catalog.scanStatus === 'idle') {
+      await updateLastScan(scope, Date.now()).catch(root.reportError);
     }
   }
 

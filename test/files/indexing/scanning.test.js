@@ -116,7 +116,7 @@ describe('a first scan', () => {
 
     expect(listPaths()).toEqual([`${'d/'.repeat(32)}a.md`]);
     expect(catalog.limitMessage).toBe(
-      'Groups more than 32 levels deep aren’t shown.',
+      "Groups more than 32 levels deep aren't shown.",
     );
   });
 
