@@ -1,8 +1,5 @@
-import {diffLines} from 'diff';
+import {diffLines, splitLines} from './comparison/line_diff';
 
-// The line diff costs the square of the number of changed lines. Past this many,
-// the changed region is replaced as a whole.
-const MAX_CHANGED_LINE_COUNT = 600;
 const COMPARISON_BLOCK_LENGTH = 1024;
 
 function isLowSurrogate(text, index) {
@@ -51,25 +48,6 @@ function getEnclosingChange(oldText, newText) {
   };
 }
 
-function groupHunks(parts, startOffset) {
-  const hunks = [];
-  let offset = startOffset;
-  for (const {added, removed, value} of parts) {
-    if ((added || removed) && hunks[hunks.length - 1]?.to !== offset) {
-      hunks.push({from: offset, to: offset, insert: ''});
-    }
-    if (added) {
-      hunks[hunks.length - 1].insert += value;
-    } else {
-      offset += value.length;
-    }
-    if (removed) {
-      hunks[hunks.length - 1].to = offset;
-    }
-  }
-  return hunks;
-}
-
 // Small `{from, to, insert}` changes from oldText to newText, so that cursors,
 // folds and line endings outside them are kept.
 export function computeChanges(oldText, newText) {
@@ -77,21 +55,18 @@ export function computeChanges(oldText, newText) {
     return [];
   }
   const region = getEnclosingChange(oldText, newText);
-  const parts = diffLines(
-    oldText.slice(region.from, region.to),
-    region.insert,
-    {
-      maxEditLength: MAX_CHANGED_LINE_COUNT,
-    },
-  );
-  if (parts === undefined) {
-    return [region];
-  }
-  return groupHunks(parts, region.from).map(hunk => {
+  const oldLines = splitLines(oldText.slice(region.from, region.to));
+  const newLines = splitLines(region.insert);
+  let lineIndex = 0;
+  let offset = region.from;
+  return diffLines(oldLines, newLines).map(hunk => {
+    while (lineIndex < hunk.oldFrom) {
+      offset += oldLines[lineIndex++].length;
+    }
     const {from, to, insert} = getEnclosingChange(
-      oldText.slice(hunk.from, hunk.to),
-      hunk.insert,
+      oldLines.slice(hunk.oldFrom, hunk.oldTo).join(''),
+      newLines.slice(hunk.newFrom, hunk.newTo).join(''),
     );
-    return {from: hunk.from + from, to: hunk.from + to, insert};
+    return {from: offset + from, to: offset + to, insert};
   });
 }

@@ -23,7 +23,7 @@ function createEmptyState() {
     selectedText: null,
     // Null when the sheet cannot be edited, and so cannot be restored.
     currentText: null,
-    // {createdAt, replacedText} of the restore that Undo takes back.
+    // {versionId, replacedText} of the restore that Undo takes back.
     lastRestore: null,
     isRestoring: false,
   };
@@ -75,13 +75,13 @@ const Versions = LibraryScoped.named('Versions')
       }
     }
 
-    function* replaceSheetText(text, createdAt) {
+    function* replaceSheetText(text, versionId) {
       self.isRestoring = true;
       try {
         const replacedText = yield runWithLoadedSession(self.path, session =>
           restoreText(session, text),
         );
-        self.lastRestore = createdAt && {createdAt, replacedText};
+        self.lastRestore = versionId && {versionId, replacedText};
         self.loadVersions();
       } catch (error) {
         root.reportError(error, "Couldn't restore. Your text is unchanged.");
@@ -166,8 +166,7 @@ const Versions = LibraryScoped.named('Versions')
       }),
 
       restoreSelectedVersion: flow(function* () {
-        const {createdAt} = self.selectedVersion;
-        yield* replaceSheetText(self.selectedText, createdAt);
+        yield* replaceSheetText(self.selectedText, self.selectedId);
       }),
 
       undoRestore: flow(function* () {

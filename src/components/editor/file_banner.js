@@ -16,6 +16,7 @@ function getActions({conflicts}, tab) {
         {label: 'Close Sheet', onPress: () => conflicts.closeMissingSheet(tab)},
       ];
     case 'invalidText':
+    case 'tooLarge':
       return session.isDirty
         ? [
             {
