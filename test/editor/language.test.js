@@ -116,3 +116,10 @@ it('changes no node outside the reparsed range', () => {
 
   fc.assert(property, PROPERTY_OPTIONS);
 });
+
+it('reads spans nested too deeply for the stack as plain text', () => {
+  const doc = `# ${'*a **b '.repeat(8000)}${'b** a* '.repeat(8000)}`;
+  const state = EditorState.create({doc, extensions: markdownSupport});
+
+  expect(listNodes(syntaxTree(state))).toEqual([]);
+});

@@ -1,8 +1,9 @@
 import {NodeType, Tree} from '@lezer/common';
+import {catchStackOverflow} from './stack_overflow';
 
 // Inline parsing of a longer paragraph would delay every keystroke in it, so
 // its markup stays unformatted.
-const MAX_INLINE_LENGTH = 100000;
+const MAX_INLINE_LENGTH = 30000;
 // Text without a match is plain: every inline construct needs one.
 const POSSIBLE_MARKUP_PATTERN = /[#%&*:<=@[\\_`~]|www\.| \n/;
 
@@ -34,7 +35,10 @@ class DeferredTree extends Tree {
 
   parseChildren() {
     if (this.parsedChildren === null) {
-      const [paragraph] = this.inlineParser.parse(this.text).children;
+      const paragraph = catchStackOverflow(
+        () => this.inlineParser.parse(this.text).children[0],
+        Tree.empty,
+      );
       this.children = paragraph.children;
       this.positions = paragraph.positions;
       this.text = null;

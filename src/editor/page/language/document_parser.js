@@ -1,4 +1,5 @@
 import {NodeType, Parser, Tree} from '@lezer/common';
+import {catchStackOverflow} from './stack_overflow';
 
 const MAX_GROUP_SIZE = 64;
 const MIN_WIDER_MARGIN = 1000;
@@ -103,6 +104,7 @@ export class DocumentParser extends Parser {
   constructor(parser) {
     super();
     this.parser = parser;
+    this.documentType = parser.parse('').type;
   }
 
   createParse(input, fragments) {
@@ -111,8 +113,12 @@ export class DocumentParser extends Parser {
       stoppedAt: null,
       stopAt() {},
       advance: () =>
-        this.parseEdit(input, fragments) ??
-        this.parseDocument(input, fragments),
+        catchStackOverflow(
+          () =>
+            this.parseEdit(input, fragments) ??
+            this.parseDocument(input, fragments),
+          createDocument(this.documentType, [], input.length),
+        ),
     };
   }
 

@@ -66,7 +66,16 @@ function getAtomicRanges(view) {
   });
 }
 
+// CodeMirror gives a distant scroll a few rounds of measuring, and then leaves
+// it pending. Compact lines are shorter than its estimate, which can take more.
+const pendingScrollCompletion = EditorView.updateListener.of(update => {
+  if (update.viewportChanged && update.transactions.length === 0) {
+    update.view.requestMeasure();
+  }
+});
+
 export const formattedRendering = [
+  pendingScrollCompletion,
   formattedPlugin,
   EditorView.atomicRanges.of(getAtomicRanges),
 ];

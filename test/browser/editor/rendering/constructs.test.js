@@ -1,6 +1,6 @@
-import {expectShownText, getStyle, setUpEditorSuite} from './support';
+import {expectShownText, getStyle, setUpRenderingSuite} from './support';
 
-const openEditor = setUpEditorSuite();
+const {openEditor} = setUpRenderingSuite();
 const ACCENT_COLOR = 'rgb(176, 71, 6)';
 const SECONDARY_COLOR = 'rgb(98, 104, 115)';
 

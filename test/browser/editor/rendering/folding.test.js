@@ -1,12 +1,7 @@
 import {waitUntil} from '../../../support/editor_page';
-import {
-  expectShownText,
-  hasEditorFocus,
-  openAtCursor,
-  setUpEditorSuite,
-} from './support';
+import {expectShownText, hasEditorFocus, setUpRenderingSuite} from './support';
 
-const openEditor = setUpEditorSuite();
+const {openAtCursor, openEditor} = setUpRenderingSuite();
 const TEXT = '# A\none\n## B\ntwo\n\n# C\nthree';
 const UNFOLDED_TEXT = 'A\none\nB\ntwo\n\nC\nthree';
 
@@ -69,7 +64,7 @@ it('keeps an inner fold when the outer one opens', async () => {
 });
 
 it('folds a section that holds the cursor', async () => {
-  const editor = await openAtCursor(openEditor, '# A\non‸e');
+  const editor = await openAtCursor('# A\non‸e');
 
   await getChevron(editor).tap();
 
@@ -85,7 +80,7 @@ it('opens the folds that the selection enters', async () => {
 });
 
 it('keeps a fold while its heading is edited', async () => {
-  const editor = await openAtCursor(openEditor, '# A‸\none', {
+  const editor = await openAtCursor('# A‸\none', {
     foldedHeadingOffsets: [0],
   });
 
@@ -95,7 +90,7 @@ it('keeps a fold while its heading is edited', async () => {
 });
 
 it('moves a fold with text typed above it', async () => {
-  const editor = await openAtCursor(openEditor, '‸\n# A\none', {
+  const editor = await openAtCursor('‸\n# A\none', {
     foldedHeadingOffsets: [1],
   });
 
@@ -105,7 +100,7 @@ it('moves a fold with text typed above it', async () => {
 });
 
 it('opens a fold whose heading marker is deleted', async () => {
-  const editor = await openAtCursor(openEditor, '#‸ A\none', {
+  const editor = await openAtCursor('#‸ A\none', {
     foldedHeadingOffsets: [0],
   });
 
@@ -128,10 +123,12 @@ it('restores a fold in the middle of a long sheet', async () => {
     foldedHeadingOffsets: [half.length],
   });
 
-  expect(await page.locator('.md-heading').allTextContents()).toEqual([
-    'A…',
-    'B',
-  ]);
+  await waitUntil(async () =>
+    expect(await page.locator('.md-heading').allTextContents()).toEqual([
+      'A…',
+      'B',
+    ]),
+  );
 });
 
 it('folds both panes of Dual', async () => {

@@ -3,12 +3,11 @@ import {
   expectDocumentText,
   expectShownText,
   hasEditorFocus,
-  openAtCursor,
-  setUpEditorSuite,
+  setUpRenderingSuite,
   waitForMessage,
 } from './support';
 
-const openEditor = setUpEditorSuite();
+const {openAtCursor, openEditor} = setUpRenderingSuite();
 const LOADED_IMAGE = {
   status: 'loaded',
   mimeType: 'image/svg+xml',
@@ -183,7 +182,7 @@ it.each([
   ['ArrowLeft', '![](b.png)‸', 'x![](b.png)'],
   ['ArrowRight', '‸![](b.png)', '![](b.png)x'],
 ])('treats an image as one character on %s', async (key, text, expected) => {
-  const editor = await openAtCursor(openEditor, text, IMAGE_OPTIONS);
+  const editor = await openAtCursor(text, IMAGE_OPTIONS);
 
   await editor.page.keyboard.press(key);
   await editor.page.keyboard.type('x');

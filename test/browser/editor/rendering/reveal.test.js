@@ -1,11 +1,10 @@
 import {
   expectDocumentText,
   expectShownText,
-  openAtCursor,
-  setUpEditorSuite,
+  setUpRenderingSuite,
 } from './support';
 
-const openEditor = setUpEditorSuite();
+const {openAtCursor} = setUpRenderingSuite();
 
 it.each([
   ['**a‸** *b*', '**a** b'],
@@ -17,11 +16,11 @@ it.each([
   ['- a‸', 'a'],
   ['-‸', '-'],
 ])('with the cursor at %j shows %j', async (text, expected) => {
-  await expectShownText(await openAtCursor(openEditor, text), expected);
+  await expectShownText(await openAtCursor(text), expected);
 });
 
 it('hides markers when the editor loses focus', async () => {
-  const editor = await openAtCursor(openEditor, '**a‸**');
+  const editor = await openAtCursor('**a‸**');
 
   await editor.sendMessage('blurEditor');
 
@@ -29,7 +28,7 @@ it('hides markers when the editor loses focus', async () => {
 });
 
 it('moves the revealed markers with the cursor', async () => {
-  const editor = await openAtCursor(openEditor, '**a‸**\n\n*b*');
+  const editor = await openAtCursor('**a‸**\n\n*b*');
 
   await editor.selectRange(8);
 
@@ -37,7 +36,7 @@ it('moves the revealed markers with the cursor', async () => {
 });
 
 it('reveals nothing until a mouse drag ends', async () => {
-  const editor = await openAtCursor(openEditor, '‸one **two** three');
+  const editor = await openAtCursor('‸one **two** three');
   const {mouse} = editor.page;
   const {x, y, width} = await editor.page.locator('.cm-line').boundingBox();
 
@@ -52,7 +51,7 @@ it('reveals nothing until a mouse drag ends', async () => {
 });
 
 it('reveals nothing while a selection handle moves', async () => {
-  const editor = await openAtCursor(openEditor, '‸one **two** three');
+  const editor = await openAtCursor('‸one **two** three');
   await editor.selectRange(0, 2);
 
   await editor.page
@@ -64,7 +63,7 @@ it('reveals nothing while a selection handle moves', async () => {
 });
 
 it('formats composed text only once it is committed', async () => {
-  const editor = await openAtCursor(openEditor, '‸');
+  const editor = await openAtCursor('‸');
   const session = await editor.page.context().newCDPSession(editor.page);
 
   for (const text of ['#m', '#ma', '#mao']) {
@@ -82,7 +81,7 @@ it('formats composed text only once it is committed', async () => {
 });
 
 it('restyles the text below a fence as it is typed', async () => {
-  const editor = await openAtCursor(openEditor, '~~‸\n\n*a*\n\n# b');
+  const editor = await openAtCursor('~~‸\n\n*a*\n\n# b');
 
   await editor.page.keyboard.type('~');
 
@@ -90,7 +89,7 @@ it('restyles the text below a fence as it is typed', async () => {
 });
 
 it('makes a link when its definition is typed elsewhere', async () => {
-  const editor = await openAtCursor(openEditor, '[a]\n\nb\n\n[a]: ‸');
+  const editor = await openAtCursor('[a]\n\nb\n\n[a]: ‸');
 
   await editor.page.keyboard.type('u');
 
@@ -104,7 +103,7 @@ it.each([
 ])(
   'keeps the cursor out of a list marker on %s',
   async (key, text, expected) => {
-    const editor = await openAtCursor(openEditor, text);
+    const editor = await openAtCursor(text);
 
     await editor.page.keyboard.press(key);
     await editor.page.keyboard.type('x');

@@ -1,40 +1,25 @@
-import {launchChromium} from '../../../support/chromium';
-import {openEditorPage, waitUntil} from '../../../support/editor_page';
+import {waitUntil} from '../../../support/editor_page';
+import {setUpEditorSuite} from '../../../support/editor_suite';
 
-// Registers the suite's hooks, and returns a function that opens a touch-screen
-// editor on `text`. Every test also asserts that the page logged no error.
-export function setUpEditorSuite() {
-  let browser;
-  let editor;
+// Both functions open marked text on a touch screen: `openAtCursor` with the
+// keyboard up, and `openEditor` as for reading.
+export function setUpRenderingSuite() {
+  const openFocusedEditor = setUpEditorSuite();
 
-  beforeAll(async () => {
-    browser = await launchChromium();
-  });
-  afterEach(async () => {
-    await editor.closePage();
-    expect(editor.errors).toEqual([]);
-  });
-  afterAll(() => browser.close());
-
-  return async (text, options) => {
-    editor = await openEditorPage(browser, {
-      text,
+  function openAtCursor(markedText, options) {
+    return openFocusedEditor(markedText, {
       contextOptions: {hasTouch: true},
       ...options,
     });
-    return editor;
-  };
-}
+  }
 
-// Opens `text` with the keyboard up and the cursor at its "‸".
-export async function openAtCursor(openEditor, text, options) {
-  const cursorOffset = text.indexOf('‸');
-  const editor = await openEditor(text.replace('‸', ''), {
-    cursorOffset,
-    ...options,
-  });
-  await editor.focusEditor();
-  return editor;
+  async function openEditor(markedText, options) {
+    const editor = await openAtCursor(markedText, options);
+    await editor.sendMessage('blurEditor');
+    return editor;
+  }
+
+  return {openAtCursor, openEditor};
 }
 
 export function expectShownText(editor, expected) {

@@ -2,12 +2,11 @@ import {
   expectDocumentText,
   expectShownText,
   getStyle,
-  openAtCursor,
-  setUpEditorSuite,
+  setUpRenderingSuite,
   waitForMessage,
 } from './support';
 
-const openEditor = setUpEditorSuite();
+const {openAtCursor, openEditor} = setUpRenderingSuite();
 const TABLE = '| a | b |\n| - | -: |\n| 1 | 2 |';
 
 it('formats the text of cells', async () => {
@@ -85,7 +84,7 @@ it.each([
 ])(
   'starts a paragraph for text typed %s a table',
   async (name, text, expected) => {
-    const editor = await openAtCursor(openEditor, text);
+    const editor = await openAtCursor(text);
 
     await editor.page.keyboard.type('xy');
 
@@ -94,7 +93,7 @@ it.each([
 );
 
 it('shows the source of a table while it is typed', async () => {
-  const editor = await openAtCursor(openEditor, '| a |\n‸');
+  const editor = await openAtCursor('| a |\n‸');
 
   await editor.page.keyboard.type('| - |\n| 1 |');
 
@@ -102,7 +101,7 @@ it('shows the source of a table while it is typed', async () => {
 });
 
 it('selects a table on Backspace and deletes it on the next', async () => {
-  const editor = await openAtCursor(openEditor, `x\n\n${TABLE}‸`);
+  const editor = await openAtCursor(`x\n\n${TABLE}‸`);
 
   await editor.page.keyboard.press('Backspace');
   expect(await editor.getText()).toBe(`x\n\n${TABLE}`);

@@ -3,12 +3,11 @@ import {
   expectDocumentText,
   getStyle,
   hasEditorFocus,
-  openAtCursor,
-  setUpEditorSuite,
+  setUpRenderingSuite,
   waitForMessage,
 } from './support';
 
-const openEditor = setUpEditorSuite();
+const {openAtCursor, openEditor} = setUpRenderingSuite();
 const FILLER = 'Filler.\n\n'.repeat(300);
 
 function expectOnScreen(locator) {
@@ -60,7 +59,7 @@ describe('links', () => {
   );
 
   it('does not open a link that holds the cursor', async () => {
-    const editor = await openAtCursor(openEditor, '[[Pl‸an]]');
+    const editor = await openAtCursor('[[Pl‸an]]');
 
     await editor.page.getByText('Plan').tap();
     await editor.waitForRender();

@@ -101,11 +101,11 @@
 }
 
 /* CodeMirror puts a caret placeholder on each side of a hidden marker, where a
-   line could then break. A caret there reveals the marker, so none is needed.
+   line could then break. Out of flow it allows no break, and is still measurable.
    The rules are separate because an older web view drops one that uses :has. */
 span[contenteditable='false']:empty:not([class]) + img.cm-widgetBuffer {
-  display: none;
+  position: absolute;
 }
 img.cm-widgetBuffer:has(+ span[contenteditable='false']:empty:not([class])) {
-  display: none;
+  position: absolute;
 }
