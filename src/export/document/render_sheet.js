@@ -5,8 +5,10 @@ import {sanitizeBlockHtml, sanitizeInlineHtml} from './sanitizer';
 
 const BLOCK_RULE_NAMES = ['normalize', 'block', 'table_rows'];
 const SLICE_LENGTH = 4000;
-// What a token costs to render, in characters of text.
+// What a token and an image count as, in characters of text.
 const TOKEN_LENGTH = 10;
+const IMAGE_LENGTH = 1500;
+const IMAGE_START_PATTERN = /!\[|<img/g;
 
 // Blocks are parsed at once, because any of them may define a link or a note.
 // Inline content, which is most of the work, is then parsed a slice at a time.
@@ -70,6 +72,11 @@ function canStartSlice({type, level, nesting}) {
   );
 }
 
+function measureToken({content}) {
+  const imageCount = content.match(IMAGE_START_PATTERN)?.length ?? 0;
+  return TOKEN_LENGTH + content.length + imageCount * IMAGE_LENGTH;
+}
+
 function splitTokens(tokens, maxLength) {
   const slices = [[]];
   let length = 0;
@@ -83,7 +90,7 @@ function splitTokens(tokens, maxLength) {
       sliceEnd = length + SLICE_LENGTH;
     }
     slices[slices.length - 1].push(token);
-    length += token.content.length + TOKEN_LENGTH;
+    length += measureToken(token);
   }
   return {slices, length, isTruncated: false};
 }

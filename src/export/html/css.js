@@ -1,6 +1,6 @@
 import fontFaces from '../../../generated/font_faces';
 import {getCssFontFamily} from '../../theme/fonts';
-import {getPageNumberPrefix} from '../styles/page_layout';
+import {getPageNumberPrefix, PAPER_COLOR} from '../styles/page_layout';
 import {
   CELL_PADDING,
   getBorderIndent,
@@ -116,7 +116,7 @@ export function formatContentCss(style) {
   );
   return `
 html{-webkit-text-size-adjust:100%;-webkit-print-color-adjust:exact;print-color-adjust:exact}
-body{overflow-wrap:break-word;orphans:2;widows:2}
+body{text-rendering:geometricPrecision;overflow-wrap:break-word;orphans:2;widows:2}
 p{margin:6pt 0}
 hr{border:0;overflow:visible}
 ${paragraphRules.join('\n')}
@@ -188,10 +188,11 @@ export function formatPrintCss({style, layout, title}) {
 export function formatScreenCss({contentWidth}) {
   return `
 @media screen{
-html{background:#FFFFFF}
+html{background:${PAPER_COLOR}}
 main{max-width:${Math.round(
     contentWidth,
   )}pt;margin:0 auto;padding:24pt 16pt 48pt}
+main>:first-child{margin-top:0}
 }
 @media screen and (min-width:900px){main{zoom:1.2}}`;
 }

@@ -2,6 +2,7 @@ import {escapeHtml} from 'xss';
 import {
   getPageNumberDistance,
   getPageNumberPrefix,
+  PAPER_COLOR,
 } from '../styles/page_layout';
 import {getParagraphStyles} from '../styles/paragraph_styles';
 import {
@@ -54,7 +55,7 @@ html{background:${backgroundColor};overflow:hidden}
 #strip{position:relative;flex:none}
 #strip>div{position:absolute;transform-origin:0 0}
 #papers{display:flex;gap:${PAGE_GAP}pt;width:max-content;counter-reset:paper}
-.paper{position:relative;width:${width}pt;height:${height}pt;background:#FFFFFF;box-shadow:0 4pt 28pt #00000024;scroll-snap-align:center;counter-increment:paper}
+.paper{position:relative;width:${width}pt;height:${height}pt;background:${PAPER_COLOR};box-shadow:0 4pt 28pt #00000024;scroll-snap-align:center;counter-increment:paper}
 .paper div{position:absolute;${edge}:${getPageNumberDistance(
     margins[edge],
   )}pt;left:${margins.left}pt;right:${margins.right}pt;${formatTextDeclarations(

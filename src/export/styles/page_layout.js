@@ -4,6 +4,8 @@ export const PAPER_SIZES = {
   letter: {label: 'Letter', width: 612, height: 792},
 };
 
+export const PAPER_COLOR = '#FFFFFF';
+
 const MAX_RUNNING_TITLE_LENGTH = 50;
 
 // Leaves room for a heading above the tallest image.

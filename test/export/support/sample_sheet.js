@@ -21,6 +21,8 @@ She wrote ~~Zurich~~ *Zürich*, 東京, {braces} and \`a\\b\`.
   2. Manila
 - [x] Wind the clockwork
 
+The tides follow.
+
 | Port | Height |
 | ---- | -----: |
 | Oslo |  0.7 m |
