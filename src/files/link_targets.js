@@ -1,6 +1,7 @@
 // What a link can point to: the suggestions for one that is being typed, and the
 // location of a target that does not exist yet.
 import {getLinkTarget} from '../markdown/link_resolution';
+import {findReferences} from '../markdown/references';
 import {isValidWikiName} from '../markdown/wiki_links';
 import {formatCount, formatGroupPath} from '../utils/formatting';
 import {
@@ -95,4 +96,16 @@ export function getNewSheetLocation(link, fromPath, groups) {
         name: getSheetName(path),
         extension: isSheetPath(path) ? getExtension(path) : '.md',
       };
+}
+
+// The {from, to} of the target in the first link of `text` to toPath, or null.
+export function findLinkRange(linkResolver, {text, fromPath, toPath}) {
+  const reference = findReferences(text).links.find(({syntax, source}) => {
+    const link =
+      syntax === 'wiki'
+        ? {kind: 'wiki', name: source}
+        : {kind: 'url', url: source};
+    return linkResolver.resolveLink(link, fromPath)?.path === toPath;
+  });
+  return reference ? {from: reference.from, to: reference.to} : null;
 }

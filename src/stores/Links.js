@@ -1,21 +1,18 @@
 import {reaction, when} from 'mobx';
-import {flow, getEnv, getSnapshot} from 'mobx-state-tree';
+import {flow, getEnv} from 'mobx-state-tree';
 import {
+  findLinkRange,
   getNewSheetLocation,
   listSheetCompletions,
   listTagCompletions,
 } from '../files/link_targets';
 import {analyzeSheetInSlices, findHeading} from '../markdown/analysis';
-import {
-  getLinkTarget,
-  isExternalUrlAllowed,
-  isSheetLink,
-} from '../markdown/link_resolution';
+import {isExternalUrlAllowed, isSheetLink} from '../markdown/link_resolution';
 import {formatGroupPath} from '../utils/formatting';
 import LibraryScoped from './models/LibraryScoped';
 
 const Links = LibraryScoped.named('Links')
-  // Each step is {origin, range, destination}: two sessions, whose paths follow
+  // Each step is {origin, scrollAnchor, destination}: two sessions, whose paths follow
   // a rename, and the origin's reading position.
   .volatile(() => ({history: []}))
   .views(self => ({
@@ -78,53 +75,81 @@ const Links = LibraryScoped.named('Links')
       }
     }
 
+    // Resolves as tabs.openSheet does.
     function* openTarget(tab, {path, heading = null, shouldFocus}) {
-      const {scrollAnchor} = getSnapshot(tab.editorState);
+      const {scrollAnchor} = tab.editorState;
       const earlierSteps = self.canGoBack ? self.history : [];
       const openedTab = yield root.tabs.openSheet(path, {shouldFocus});
       const destination = root.tabs.findTab(path)?.session;
-      self.history = [
-        ...earlierSteps,
-        {origin: tab.session, scrollAnchor, destination},
-      ];
       // `^id` is another app's anchor of a block.
-      if (openedTab !== null && heading !== null && !heading.startsWith('^')) {
+      const hasHeading = heading !== null && !heading.startsWith('^');
+      if (openedTab !== tab || hasHeading) {
+        self.history = [
+          ...earlierSteps,
+          {origin: tab.session, scrollAnchor, destination},
+        ];
+      }
+      if (openedTab !== null && hasHeading) {
         yield* revealHeading(openedTab, heading);
       }
+      return openedTab;
     }
 
-    function* createTarget(tab, link) {
-      const location = getNewSheetLocation(link, tab.path, root.catalog.groups);
-      const {path, problem} = yield root.organizer.createSheetAt(location);
-      if (problem === undefined) {
-        yield* openTarget(tab, {path, shouldFocus: true});
-        return;
-      }
-      yield dialogs.showDialog({
-        title: `Couldn't create “${getLinkTarget(link).name}”`,
-        message: `${problem}. Change the link and try again.`,
-        buttons: [{id: 'ok', label: 'OK', style: 'default'}],
+    function* openLinkingSheet(tab, path) {
+      const openedTab = yield* openTarget(tab, {path});
+      const text = openedTab?.session.buffer.getText() ?? '';
+      const range = findLinkRange(root.catalog.linkResolver, {
+        text,
+        fromPath: path,
+        toPath: tab.path,
       });
+      if (range !== null) {
+        root.editor.revealRange(range);
+      }
     }
 
-    function* offerToCreateTarget(tab, link) {
-      const location = getNewSheetLocation(link, tab.path, root.catalog.groups);
-      if (location === null) {
-        toasts.showToast('This link points outside your library');
-        return;
-      }
-      const groupName = formatGroupPath(location.groupPath, root.library.name);
+    function* confirmCreation({name, groupPath}) {
+      const groupName = formatGroupPath(groupPath, root.library.name);
       const answer = yield dialogs.showDialog({
-        title: `“${location.name}” doesn't exist yet`,
+        title: `“${name}” doesn't exist yet`,
         message: `You can create it in ${groupName}.`,
         buttons: [
           {id: 'cancel', label: 'Cancel', style: 'cancel'},
           {id: 'create', label: 'Create sheet', style: 'default'},
         ],
       });
-      if (answer === 'create') {
-        yield* createTarget(tab, link);
+      return answer === 'create';
+    }
+
+    function* createTarget(tab, link, {isConfirmed}) {
+      const location = getNewSheetLocation(link, tab.path, root.catalog.groups);
+      if (location === null) {
+        toasts.showToast('This link points outside your library');
+        return;
       }
+      if (!isConfirmed && !(yield* confirmCreation(location))) {
+        return;
+      }
+      const {path, problem} = yield root.organizer.createSheetAt(location);
+      if (problem === undefined) {
+        yield* openTarget(tab, {path, shouldFocus: true});
+        return;
+      }
+      yield dialogs.showDialog({
+        title: `Couldn't create “${location.name}”`,
+        message: `${problem}. Change the link and try again.`,
+        buttons: [{id: 'ok', label: 'OK', style: 'default'}],
+      });
+    }
+
+    function createLinkAction(runSteps) {
+      return flow(function* (...stepArguments) {
+        try {
+          yield* runSteps(...stepArguments);
+        } catch (error) {
+          root.reportError(error, "Couldn't open this link");
+        }
+      });
     }
 
     function* followSheetLink(tab, link) {
@@ -136,7 +161,7 @@ const Links = LibraryScoped.named('Links')
       }
       const target = resolveTarget();
       yield* target === null
-        ? offerToCreateTarget(tab, link)
+        ? createTarget(tab, link, {isConfirmed: false})
         : openTarget(tab, target);
     }
 
@@ -157,17 +182,20 @@ const Links = LibraryScoped.named('Links')
         self.history = [];
       },
 
-      followLink: flow(function* (tab, link) {
-        try {
-          yield* isSheetLink(link)
-            ? followSheetLink(tab, link)
-            : openExternalUrl(link.url);
-        } catch (error) {
-          root.reportError(error, "Couldn't open this link");
-        }
-      }),
+      followLink: createLinkAction((tab, link) =>
+        isSheetLink(link)
+          ? followSheetLink(tab, link)
+          : openExternalUrl(link.url),
+      ),
 
-      goBack: flow(function* () {
+      // Opens the sheet at `path` at its first link to the tab's sheet.
+      followBacklink: createLinkAction(openLinkingSheet),
+
+      createLinkTarget: createLinkAction((tab, link) =>
+        createTarget(tab, link, {isConfirmed: true}),
+      ),
+
+      goBack: createLinkAction(function* () {
         const {origin, scrollAnchor, destination} = self.history.at(-1);
         self.history = self.history.slice(0, -1);
         // Another sheet has kept its own position.
@@ -175,11 +203,7 @@ const Links = LibraryScoped.named('Links')
           origin === destination
             ? {from: scrollAnchor, alignment: 'start'}
             : undefined;
-        try {
-          yield root.tabs.openSheet(origin.path, {range});
-        } catch (error) {
-          root.reportError(error, "Couldn't go back");
-        }
+        yield root.tabs.openSheet(origin.path, {range});
       }),
     };
   });

@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+import {CARD_RADIUS} from '../../theme/metrics';
+import {createStylesHook} from '../base/theme_context';
+
+// One row of a Card whose rows are separate items of a virtualized list.
+export default function CardSegment({isFirst, isLast, children}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <View style={styles.separator} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: {backgroundColor: colors.card},
+  first: {borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS},
+  last: {
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+  },
+  separator: {
+    height: StyleSheet.hairlineWidth,
+    marginHorizontal: 14,
+    backgroundColor: colors.border,
+  },
+}));

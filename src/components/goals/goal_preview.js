@@ -1,0 +1,70 @@
+import {StyleSheet, View} from 'react-native';
+import {MAX_BAR_FONT_SCALE} from '../../theme/metrics';
+import {formatCount} from '../../utils/formatting';
+import {describeGoal, getGoalProgress, GOAL_KINDS} from '../../utils/goals';
+import Label from '../base/label';
+import GoalRing, {getProgressColor} from './goal_ring';
+
+const RING_SIZE = 156;
+const NO_PROGRESS = {ratio: 0, status: 'under', isOverdue: false};
+
+function Gauge({progress, title, subtitle, children}) {
+  const labelProps = {
+    numberOfLines: 2,
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+    style: styles.ringLabel,
+  };
+  return (
+    <View accessible style={styles.gauge}>
+      <GoalRing progress={progress} size={RING_SIZE} strokeWidth={12}>
+        <Label
+          variant={title.length > 5 ? 'header' : 'title'}
+          {...labelProps}
+          numberOfLines={1}>
+          {title}
+        </Label>
+        <Label variant="caption" color="secondaryText" {...labelProps}>
+          {subtitle}
+        </Label>
+      </GoalRing>
+      <Label variant="caption" color="secondaryText" style={styles.footnote}>
+        {children}
+      </Label>
+    </View>
+  );
+}
+
+// How the sheet stands against the goal being edited, whose target is undefined
+// while the typed one is invalid.
+export default function GoalPreview({goal, counts}) {
+  if (goal.target === undefined) {
+    const {unit, countField} = GOAL_KINDS[goal.kind];
+    return (
+      <Gauge progress={NO_PROGRESS} title="–" subtitle="No target yet">
+        {formatCount(counts[countField], unit)} so far
+      </Gauge>
+    );
+  }
+  const progress = getGoalProgress(goal, counts);
+  const labels = describeGoal(goal, progress);
+  const color = getProgressColor(progress);
+  return (
+    <Gauge
+      progress={progress}
+      title={labels.percentLabel}
+      subtitle={labels.remainderLabel ?? 'Done'}>
+      <Label
+        variant="captionTitle"
+        color={color === 'accent' ? 'secondaryText' : color}>
+        {labels.statusLabel}
+      </Label>
+      {` · ${labels.dailyLabel ?? labels.amountLabel}`}
+    </Gauge>
+  );
+}
+
+const styles = StyleSheet.create({
+  gauge: {alignItems: 'center', gap: 12, paddingTop: 8},
+  ringLabel: {maxWidth: RING_SIZE - 40, textAlign: 'center'},
+  footnote: {textAlign: 'center'},
+});

@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {useEffect} from 'react';
+import {View} from 'react-native';
+import {formatCount, formatNumber} from '../../utils/formatting';
+import {useAnnouncement} from '../base/announcement';
+import Button from '../base/button';
+import Label from '../base/label';
+import Overlay from '../base/overlay';
+import {createStylesHook} from '../base/theme_context';
+
+function getProgressLabel({completedCount, totalCount}) {
+  return totalCount === null
+    ? 'Looking through your files…'
+    : `${formatNumber(completedCount)} of ${formatCount(totalCount, 'sheet')}`;
+}
+
+// Closing the dialog in any way cancels a task that is still running.
+function TaskProgress({task}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const percent = Math.floor(
+    (100 * task.completedCount) / (task.totalCount || 1),
+  );
+  useAnnouncement(task.title);
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => task.cancelTask()),
+    [navigation, task],
+  );
+
+  return (
+    <Overlay label={task.title} panelStyle={styles.panel}>
+      <Label role="heading" variant="header">
+        {task.title}
+      </Label>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={task.title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.track}>
+        <View style={[styles.bar, {width: `${percent}%`}]} />
+      </View>
+      <Label variant="excerpt" color="secondaryText">
+        {getProgressLabel(task)}
+      </Label>
+      <Button
+        label="Cancel"
+        variant="secondary"
+        onPress={() => navigation.goBack()}
+        style={styles.button}
+      />
+    </Overlay>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  panel: {maxWidth: 380, gap: 12, padding: 20},
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: 3,
+    backgroundColor: colors.field,
+  },
+  bar: {height: '100%', borderRadius: 3, backgroundColor: colors.accent},
+  button: {minHeight: 46, marginTop: 4},
+}));
+
+export default observer(TaskProgress);
