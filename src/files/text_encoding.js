@@ -79,6 +79,13 @@ export function encodeSheet(text, format) {
   );
 }
 
+// The journal, the index and the Android adapter all hash each saved content.
+const hashesByContent = new WeakMap();
+
+// `bytes` must not change afterwards.
 export function getContentHash(bytes) {
-  return `${bytes.length}-${crc32(bytes).toString(16)}`;
+  if (!hashesByContent.has(bytes)) {
+    hashesByContent.set(bytes, `${bytes.length}-${crc32(bytes).toString(16)}`);
+  }
+  return hashesByContent.get(bytes);
 }

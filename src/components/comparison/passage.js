@@ -1,12 +1,14 @@
 import {useMemo} from 'react';
 import {Text} from 'react-native';
 import {diffWords} from '../../files/comparison/word_diff';
+import {listSourceParts} from '../../files/comparison/source_parts';
 import {FONTS} from '../../theme/fonts';
 import Label from '../base/label';
 import {createStylesHook} from '../base/theme_context';
 
 // Appended to a #RRGGBB token.
 const TINT_ALPHA = '30';
+const THIN_SPACE = '\u2009';
 
 // The parts of a changed segment that each `mode` shows, as [text, mark].
 const MARKED_PARTS = {
@@ -14,6 +16,7 @@ const MARKED_PARTS = {
   new: ({newText}) => [[newText, 'differing']],
   merged: ({oldText, newText}) => [
     [oldText, 'removed'],
+    [oldText !== '' && newText !== '' ? THIN_SPACE : '', null],
     [newText, 'added'],
   ],
 };
@@ -23,10 +26,8 @@ function revealLineBreaks(text) {
   return text.trim() === '' ? text.replace(/\n/g, '¶\n') : text;
 }
 
-function listParts({kind, oldText, newText}, mode) {
-  const segments =
-    kind === 'changed' ? diffWords(oldText, newText) : [{oldText, newText}];
-  const parts = segments
+function listChangedParts({oldText, newText}, mode) {
+  return diffWords(oldText, newText)
     .flatMap(segment =>
       segment.oldText === segment.newText
         ? [[segment.oldText, null]]
@@ -37,6 +38,13 @@ function listParts({kind, oldText, newText}, mode) {
       text: mark ? revealLineBreaks(text) : text,
       mark,
     }));
+}
+
+function listParts(row, mode) {
+  const parts =
+    row.kind === 'changed'
+      ? listChangedParts(row, mode)
+      : listSourceParts(row.oldText);
   // The row's own end is the last line break.
   const lastPart = parts[parts.length - 1];
   if (lastPart !== undefined) {
@@ -86,6 +94,8 @@ const useStyles = createStylesHook(colors => ({
     lineHeight: 25,
   },
   narrowText: {fontSize: 14, lineHeight: 21},
+  markup: {color: colors.secondaryText},
+  strong: {fontFamily: FONTS.literata.nativeBold},
   differing: {backgroundColor: colors.highlight},
   added: {backgroundColor: colors.success + TINT_ALPHA},
   removed: {

@@ -64,6 +64,7 @@ function VersionDetail() {
           label={
             isCurrentText ? 'Same as the Current Text' : 'Restore This Version'
           }
+          variant={isCurrentText ? 'secondary' : 'primary'}
           isBusy={isRestoring}
           disabled={!versions.canRestore}
           onPress={() => versions.restoreSelectedVersion()}

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {CARD_RADIUS} from '../../theme/metrics';
 import {formatCount, formatDay, formatTime} from '../../utils/formatting';
 import Card from '../base/card';
 import Icon from '../base/icon';
@@ -57,7 +58,7 @@ const VersionRow = observer(function VersionRow({version}) {
 function VersionList({style}) {
   const {versions} = useStore();
   return (
-    <ScrollView style={style}>
+    <ScrollView style={[styles.list, style]}>
       {groupByDay(versions.versions).map(([day, dayVersions], dayIndex) => (
         <View key={day}>
           <SectionTitle style={dayIndex === 0 && styles.firstTitle}>
@@ -75,6 +76,7 @@ function VersionList({style}) {
 }
 
 const styles = StyleSheet.create({
+  list: {borderRadius: CARD_RADIUS},
   firstTitle: {paddingTop: 4},
   row: {
     flexDirection: 'row',

@@ -11,6 +11,7 @@ import {SheetSession} from './sheet_session';
 // writes a sheet shares its queue.
 export class SessionRegistry {
   referenceCounts = new Map();
+  isClosed = false;
 
   // `sessionOptions` is {libraryFiles, scope, onFileChange, onError}.
   constructor(sessionOptions) {
@@ -28,6 +29,8 @@ export class SessionRegistry {
     const session =
       this.listSessions().find(openSession => openSession.path === path) ??
       new SheetSession({...this.sessionOptions, path});
+    // libraryFiles may serve another library by now, and another registry this one.
+    session.isClosed = this.isClosed;
     this.referenceCounts.set(
       session,
       (this.referenceCounts.get(session) ?? 0) + 1,
@@ -127,6 +130,7 @@ export class SessionRegistry {
   }
 
   async closeSessions() {
+    this.isClosed = true;
     await Promise.all(
       this.listSessions().map(session => session.closeSession()),
     );

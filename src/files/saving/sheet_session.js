@@ -34,7 +34,7 @@ export class SheetSession {
   // The sheet file as last read or written. Text recovered at launch has only
   // the hash of its base, until a file with that hash is read.
   baseFile = null;
-  baseHash = null;
+  recoveredBaseHash = '';
   isClosed = false;
   enqueueTask = pLimit(1);
   queuedSynchronization = null;
@@ -90,13 +90,13 @@ export class SheetSession {
   }
 
   getBaseHash() {
-    this.baseHash ??= this.baseFile ? getContentHash(this.baseFile.bytes) : '';
-    return this.baseHash;
+    return this.baseFile
+      ? getContentHash(this.baseFile.bytes)
+      : this.recoveredBaseHash;
   }
 
   setBaseFile(sheetFile) {
     this.baseFile = sheetFile;
-    this.baseHash = null;
     if (!this.isClosed) {
       this.onFileChange({...sheetFile, path: this.path});
     }
@@ -179,7 +179,7 @@ export class SheetSession {
   async recoverUnwrittenText() {
     const row = await findUnwrittenText(this.scope, this.path);
     if (row !== null) {
-      this.baseHash = row.baseHash;
+      this.recoveredBaseHash = row.baseHash;
       this.createBuffer(row.text);
       this.buffer.markRecovered(row.editedAt);
     }
@@ -196,7 +196,7 @@ export class SheetSession {
       return true;
     }
     return this.baseFile === null
-      ? getContentHash(bytes) === this.baseHash
+      ? getContentHash(bytes) === this.recoveredBaseHash
       : text === this.baseFile.text;
   }
 

@@ -40,18 +40,16 @@ function ConflictResolverScreen() {
       isWide
       title={getSheetName(conflict.path)}
       label={title}
-      leading={
-        <View style={styles.icon}>
-          <Icon name="git-compare-arrows" size={28} />
-        </View>
-      }
-      trailing={<CloseButton label="Later" />}>
+      leading={<CloseButton label="Later" />}>
       <ModalBody>
         {hasIntroduction ? (
           <View style={styles.introduction}>
-            <Label role="heading" variant="headline">
-              {title}
-            </Label>
+            <View style={styles.titleRow}>
+              <Icon name="git-compare-arrows" size={24} />
+              <Label role="heading" variant="headline" style={styles.title}>
+                {title}
+              </Label>
+            </View>
             <Label variant="body" color="secondaryText">
               {message}
             </Label>
@@ -74,8 +72,9 @@ function ConflictResolverScreen() {
 }
 
 const styles = StyleSheet.create({
-  icon: {paddingLeft: 16},
-  introduction: {gap: 4, paddingHorizontal: 4, paddingBottom: 4},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  title: {flex: 1},
+  introduction: {gap: 4, padding: 4},
   summary: {marginTop: -12, marginBottom: -4, textAlign: 'center'},
 });
 

@@ -1,0 +1,68 @@
+// SCHEDULE_COUNT sets the number of schedules for each storage.
+import fc from 'fast-check';
+import {openDatabase} from '../../../src/database/open_database';
+import {createMemorySqlite} from '../../fakes/memory_sqlite';
+import {runSchedule} from './model/schedules';
+import {createAndroidStorage, createMemoryStorage} from './model/storages';
+
+const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 150);
+const TIMEOUT_MS = 60000 + 200 * SCHEDULE_COUNT;
+
+const COMMAND_WEIGHTS = {
+  type: 12,
+  typeWithLostMessage: 1,
+  advanceTime: 9,
+  releaseSteps: 14,
+  finishSteps: 8,
+  failStep: 3,
+  poll: 4,
+  choose: 6,
+  writeExternally: 5,
+  deleteExternally: 1,
+  renameExternally: 1,
+  rename: 2,
+  restore: 1,
+  enterBackground: 2,
+  reopenTab: 2,
+  reopenLibrary: 1,
+  restart: 2,
+};
+
+const commandName = fc.constantFrom(
+  ...Object.entries(COMMAND_WEIGHTS).flatMap(([name, weight]) =>
+    Array(weight).fill(name),
+  ),
+);
+const schedule = fc.array(fc.tuple(fc.noBias(commandName), fc.nat(14)), {
+  maxLength: 80,
+  size: 'max',
+});
+
+const sqlite = createMemorySqlite();
+
+beforeAll(() => jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']}));
+afterAll(() => sqlite.releaseDatabases());
+
+it.each([
+  ['the in-memory fake', createMemoryStorage],
+  ['the Android adapter', createAndroidStorage],
+])(
+  'loses no due text and overwrites no external change on %s',
+  async (_name, createStorage) => {
+    const database = await openDatabase(sqlite);
+
+    await fc.assert(
+      fc.asyncProperty(schedule, async commands => {
+        await database.execute('DELETE FROM versions', []);
+        await database.execute('DELETE FROM pending_writes', []);
+
+        expect(await runSchedule({createStorage, database, commands})).toEqual({
+          workingFilePaths: [],
+          isSettled: true,
+        });
+      }),
+      {seed: 20270111, numRuns: SCHEDULE_COUNT, includeErrorInReport: true},
+    );
+  },
+  TIMEOUT_MS,
+);
