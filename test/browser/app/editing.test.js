@@ -1,0 +1,129 @@
+// The whole app with the real editor page and files on disk.
+import {waitUntil} from '../../support/editor_host';
+import {TABLET_VIEWPORT} from '../../support/preview';
+import {setUpPreviewSuite} from '../../support/preview_suite';
+import {PNG_BYTES} from '../../support/sample_images';
+
+const openApp = setUpPreviewSuite();
+
+function expectFileText(app, path, expectedText) {
+  return waitUntil(() => expect(app.readLibraryFile(path)).toBe(expectedText));
+}
+
+async function typeAtEnd(app, text) {
+  await app.sheetText.click();
+  await app.page.keyboard.press('Control+End');
+  await app.page.keyboard.type(text);
+}
+
+it('puts the cursor in a new sheet and saves what is typed', async () => {
+  const app = await openApp({files: {}});
+  await app.tapButton('New sheet');
+  await app.page.getByRole('textbox', {name: 'Name'}).fill('Ideas');
+  await app.page.keyboard.press('Enter');
+  await app.editorFrame.locator('.cm-focused').waitFor();
+
+  await app.page.keyboard.type('# Title');
+
+  await expectFileText(app, 'Ideas.md', '# Title');
+});
+
+it('types where the first tap lands', async () => {
+  const app = await openApp({
+    files: {'Notes.md': '---\nk: v\n---\n\n# Title\n\n**x**\n\nend\n'},
+  });
+  await app.openSheet('Notes');
+
+  await app.editorFrame.getByText('end').tap();
+  await app.page.keyboard.type('!');
+
+  await expectFileText(
+    app,
+    'Notes.md',
+    '---\nk: v\n---\n\n# Title\n\n**x**\n\nend!\n',
+  );
+});
+
+it('formats from the toolbar without taking the focus', async () => {
+  const app = await openApp({files: {'Notes.md': 'a '}});
+  await app.openSheet('Notes');
+  await typeAtEnd(app, '');
+
+  await app.tapButton('Bold');
+  await app.editorFrame.getByText('**').first().waitFor();
+  await app.page.keyboard.type('word');
+
+  await expectFileText(app, 'Notes.md', 'a **word**');
+});
+
+it('keeps undo after a visit to the Library and another sheet', async () => {
+  const app = await openApp({files: {'One.md': 'one', 'Two.md': 'two'}});
+  await app.openSheet('One');
+  await typeAtEnd(app, '!');
+  await expectFileText(app, 'One.md', 'one!');
+  await app.tapButton('Back');
+  await app.openSheet('Two');
+  await app.tapButton('Back');
+  await app.openSheet('One');
+
+  await app.sheetText.press('Control+z');
+
+  await expectFileText(app, 'One.md', 'one');
+});
+
+it('keeps undo when the window changes from tablet to phone layout', async () => {
+  const app = await openApp({
+    files: {'One.md': 'one'},
+    viewport: TABLET_VIEWPORT,
+  });
+  await app.openSheet('One');
+  await typeAtEnd(app, '!');
+  await expectFileText(app, 'One.md', 'one!');
+
+  await app.page.setViewportSize({width: 375, height: 834});
+  await app.sheetText.press('Control+z');
+
+  await expectFileText(app, 'One.md', 'one');
+});
+
+it('opens the grid on the tapped cell and saves it', async () => {
+  const app = await openApp({
+    files: {'Trip.md': '| City | Days |\n|-|-|\n| Oslo | 3 |\n'},
+  });
+  await app.openSheet('Trip');
+
+  await app.editorFrame.getByText('Oslo').tap();
+  await app.page.locator('input:focus').fill('Rome');
+  await app.tapButton('Save');
+
+  await expectFileText(
+    app,
+    'Trip.md',
+    '| City | Days |\n| ---- | ---- |\n| Rome | 3    |\n',
+  );
+});
+
+it('writes a width when a corner of a picture is dragged', async () => {
+  const app = await openApp({
+    files: {
+      'Trip.md': '<img src="map.png" alt="Map" width="200">\n',
+      'map.png': PNG_BYTES,
+    },
+  });
+  await app.openSheet('Trip');
+  await app.editorFrame.getByAltText('Map').tap();
+  const {x, y} = await app.page
+    .getByTestId('bottomRightResizeHandle')
+    .boundingBox();
+
+  await app.page.mouse.move(x + 22, y + 22);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 22 + 500, y + 22, {steps: 10});
+  await app.page.mouse.up();
+
+  await waitUntil(() =>
+    expect(app.readLibraryFile('Trip.md')).toMatch(
+      /^<img src="map.png" alt="Map" width="3\d\d">\n$/,
+    ),
+  );
+});
