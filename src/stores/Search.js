@@ -42,15 +42,17 @@ const Search = LibraryScoped.named('Search')
       const newestSheets = [...catalog.sheets]
         .sort((first, second) => second.modifiedAt - first.modifiedAt)
         .slice(0, RECENT_SHEET_COUNT + 1);
-      const openedSheets = [
-        ...[...tabs.openTabs]
-          .sort((first, second) => second.openedAt - first.openedAt)
-          .filter(tab => tab.openedAt > 0)
-          .map(tab => tab.path),
+      // A tab's stored date lags behind its own by the time it takes to save it.
+      const tabPaths = tabs.openTabs
+        .filter(tab => tab.openedAt > 0 || tab === tabs.activeTab)
+        .sort((first, second) => second.openedAt - first.openedAt)
+        .map(tab => tab.path);
+      const openedSheets = catalog.getSheets([
+        ...tabPaths,
         ...self.recentPaths,
-      ].map(catalog.getSheet);
+      ]);
       return [...new Set([...openedSheets, ...newestSheets])]
-        .filter(sheet => sheet && sheet.path !== visiblePath)
+        .filter(sheet => sheet.path !== visiblePath)
         .slice(0, RECENT_SHEET_COUNT);
     },
 

@@ -95,7 +95,11 @@ function SheetCell({sheet}) {
             <Label variant="rowTitle" numberOfLines={2} style={styles.title}>
               {sheet.name}
             </Label>
-            {isPinned && <Icon name="pin" size={14} />}
+            {isPinned && (
+              <View>
+                <Icon name="pin" size={14} />
+              </View>
+            )}
           </View>
           {summary !== '' && (
             <Label

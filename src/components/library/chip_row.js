@@ -15,7 +15,9 @@ function Chip({icon, title, label = title, onPress}) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.chip}>
       <View style={styles.pill}>
-        <Icon name={icon} size={16} />
+        <View>
+          <Icon name={icon} size={16} />
+        </View>
         <Label
           variant="excerpt"
           numberOfLines={1}

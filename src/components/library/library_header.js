@@ -70,7 +70,9 @@ const TitleButton = observer(function TitleButton({variant}) {
           style={styles.title}>
           {browser.title}
         </Label>
-        <Icon name="chevron-down" size={20} />
+        <View>
+          <Icon name="chevron-down" size={20} />
+        </View>
       </Touchable>
     </View>
   );

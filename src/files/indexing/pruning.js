@@ -2,6 +2,7 @@ import {selectText} from '../../database/index/reads';
 import {getFileName, getParentPath} from '../../utils/paths';
 
 const REMOVAL_BATCH_SIZE = 50;
+const PATHS_PER_STEP = 1000;
 
 // The nearest listed ancestor of `path`, if its listing lacks the next segment.
 function findDirectoryLacking(listings, path) {
@@ -26,8 +27,10 @@ async function findMissingPaths({index, files, yieldIfDue}, listings) {
   ];
   const secondListings = new Map();
   const missingPaths = [];
-  await yieldIfDue();
-  for (const path of paths) {
+  for (const [pathIndex, path] of paths.entries()) {
+    if (pathIndex % PATHS_PER_STEP === 0) {
+      await yieldIfDue();
+    }
     const directoryPath = findDirectoryLacking(listings, path);
     if (directoryPath === null) {
       continue;

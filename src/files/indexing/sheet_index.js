@@ -75,11 +75,35 @@ export function createSheetIndex(database) {
     revisions.tags++;
   }
 
-  function flushChanges() {
+  // The next flush writes these rows again, and the next scan rereads the sheets
+  // whose content was lost.
+  function restoreChanges({sheets, contents, foldedNames, entries}) {
+    for (const id of sheets.keys()) {
+      const sheet = sheetsById.get(id);
+      if (!sheet) {
+        changes.sheets.set(id, null);
+        changes.contents.set(id, null);
+      } else if (contents.has(id) || foldedNames.has(id)) {
+        saveRow({...sheet, status: 'pending'});
+      } else {
+        changes.sheets.set(id, sheet);
+      }
+    }
+    for (const path of entries.keys()) {
+      changes.entries.set(path, entryKinds.get(path) ?? null);
+    }
+  }
+
+  async function flushChanges() {
     const flushedChanges = changes;
     changes = createIndexChanges();
     unwrittenTextLength = 0;
-    return writeIndexChanges(database, flushedChanges);
+    try {
+      await writeIndexChanges(database, flushedChanges);
+    } catch (error) {
+      restoreChanges(flushedChanges);
+      throw error;
+    }
   }
 
   return {

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import {MAX_SHEET_SIZE} from '../../utils/limits';
 import {FileTooLarge, FolderAccess} from '../errors';
-import {decodeSheet, InvalidText} from '../text_encoding';
+import {decodeSheet, getContentHash, InvalidText} from '../text_encoding';
 import {describeSheet} from './sheet_content';
 import {EMPTY_SHEET_FIELDS} from './sheet_index';
 
@@ -18,6 +18,15 @@ function describeFailure(error) {
     };
   }
   return {fields: {status: 'unreadable'}};
+}
+
+// Opening a sheet records it too, and usually finds it unchanged.
+function isIndexed(sheet, {bytes, modifiedAt}) {
+  return (
+    sheet?.status === 'indexed' &&
+    sheet.modifiedAt === modifiedAt &&
+    sheet.contentHash === getContentHash(bytes)
+  );
 }
 
 // Fills in the rows whose status is pending. Whoever works on a sheet holds its
@@ -133,7 +142,8 @@ export function createSheetIndexer({index, files, yieldIfDue, onChange}) {
       const claim = claimSheet(id);
       return limitAnalysis(async () => {
         try {
-          if (isClaimCurrent(claim) && !files.isClosed()) {
+          const isSuperseded = !isClaimCurrent(claim) || files.isClosed();
+          if (!isSuperseded && !isIndexed(index.getSheetById(id), file)) {
             applyResult(claim, await describeSheet(file, yieldIfDue));
           }
         } finally {

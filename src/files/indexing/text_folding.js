@@ -101,13 +101,34 @@ export function listAnchors(terms) {
   return [...new Set([terms.join(' '), ...longestFirst])];
 }
 
+// Folding keeps line breaks, so only the line of the range needs converting.
+function getSourceRangeInLine(text, foldedText, {from, to}) {
+  let lineStart = 0;
+  let foldedLineStart = 0;
+  let lineBreak = foldedText.indexOf('\n');
+  while (lineBreak !== -1 && lineBreak < from) {
+    lineStart = text.indexOf('\n', lineStart) + 1;
+    foldedLineStart = lineBreak + 1;
+    lineBreak = foldedText.indexOf('\n', foldedLineStart);
+  }
+  const range = getSourceRange(
+    text.slice(lineStart),
+    foldedText.slice(foldedLineStart),
+    {from: from - foldedLineStart, to: to - foldedLineStart},
+  );
+  return {from: lineStart + range.from, to: lineStart + range.to};
+}
+
 // The range in `text` of the match that a search result shows, or null.
 export function findAnchorRange(text, terms) {
   const foldedText = foldText(text);
   for (const anchor of listAnchors(terms)) {
     const from = foldedText.indexOf(anchor);
     if (from !== -1) {
-      return getSourceRange(text, foldedText, {from, to: from + anchor.length});
+      return getSourceRangeInLine(text, foldedText, {
+        from,
+        to: from + anchor.length,
+      });
     }
   }
   return null;

@@ -3,6 +3,7 @@ import {
   getFileName,
   getParentPath,
   isPathWithin,
+  joinPath,
 } from '../../utils/paths';
 import {sortByName} from './name_order';
 
@@ -67,49 +68,54 @@ export function buildGroupTree(directoryPaths, sheetPaths) {
 // Spellings that differ in case share a node, which shows the first one found. The
 // count includes the sheets of descendants, each once.
 export function buildTagTree(sheets) {
-  const nodesByKey = new Map();
+  // A branch holds a node while the tree is being built.
+  const rootBranch = {node: {depth: -1, children: []}, branches: new Map()};
+  const allBranches = [];
   const lineagesByTag = new Map();
-  const lastCountedSheets = new Map();
 
-  function createLineage(tag) {
-    let parentNode = null;
-    return tag.split('/').map((name, depth) => {
-      const fullName = parentNode ? `${parentNode.fullName}/${name}` : name;
-      const key = getComparisonKey(fullName);
-      if (!nodesByKey.has(key)) {
-        nodesByKey.set(key, {
-          key,
-          fullName,
-          name,
-          parent: parentNode?.key ?? null,
-          depth,
-          sheetCount: 0,
-          children: [],
-        });
-      }
-      parentNode = nodesByKey.get(key);
-      return parentNode;
-    });
+  function findOrAddBranch(parentBranch, name) {
+    const nameKey = getComparisonKey(name);
+    if (!parentBranch.branches.has(nameKey)) {
+      const parentNode = parentBranch.node;
+      const node = {
+        key: joinPath(parentNode.key ?? '', nameKey),
+        fullName: joinPath(parentNode.fullName ?? '', name),
+        name,
+        parent: parentNode.key ?? null,
+        depth: parentNode.depth + 1,
+        sheetCount: 0,
+        children: [],
+      };
+      const branch = {node, parentNode, branches: new Map(), lastSheet: null};
+      parentBranch.branches.set(nameKey, branch);
+      allBranches.push(branch);
+    }
+    return parentBranch.branches.get(nameKey);
+  }
+
+  function getLineage(tag) {
+    if (!lineagesByTag.has(tag)) {
+      let branch = rootBranch;
+      lineagesByTag.set(
+        tag,
+        tag.split('/').map(name => (branch = findOrAddBranch(branch, name))),
+      );
+    }
+    return lineagesByTag.get(tag);
   }
 
   for (const sheet of sheets) {
-    for (const tag of sheet.tags) {
-      if (!lineagesByTag.has(tag)) {
-        lineagesByTag.set(tag, createLineage(tag));
-      }
-      for (const node of lineagesByTag.get(tag)) {
-        if (lastCountedSheets.get(node) !== sheet) {
-          lastCountedSheets.set(node, sheet);
-          node.sheetCount++;
-        }
+    for (const branch of sheet.tags.flatMap(getLineage)) {
+      if (branch.lastSheet !== sheet) {
+        branch.lastSheet = sheet;
+        branch.node.sheetCount++;
       }
     }
   }
-  const roots = [];
-  for (const node of sortByName([...nodesByKey.values()])) {
-    (nodesByKey.get(node.parent)?.children ?? roots).push(node);
-  }
-  return roots;
+  sortByName(allBranches, ({node}) => node.name).forEach(({node, parentNode}) =>
+    parentNode.children.push(node),
+  );
+  return rootBranch.node.children;
 }
 
 // The sheets with `tagName` or a tag nested in it.

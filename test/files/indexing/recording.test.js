@@ -1,3 +1,4 @@
+import {decodeSheet} from '../../../src/files/text_encoding';
 import {openTestCatalog, scanTestCatalog} from '../../support/catalog';
 
 describe('recordSheet', () => {
@@ -34,6 +35,35 @@ describe('recordSheet', () => {
 
     expect(catalog.linkResolver).toBe(linkResolver);
     expect(catalog.tagTree).toBe(tagTree);
+  });
+
+  it('leaves the row of an unchanged sheet as it is', async () => {
+    const {catalog, libraryFiles} = await scanTestCatalog({'a.md': 'text'});
+    const {sheets} = catalog;
+    const file = await libraryFiles.readFile('a.md');
+
+    await catalog.recordSheet({
+      path: 'a.md',
+      ...file,
+      ...decodeSheet(file.bytes),
+    });
+
+    expect(catalog.sheets).toBe(sheets);
+  });
+
+  it('is made good by the next scan when the database refused it', async () => {
+    const {catalog, database, saveSheet, errors} = await scanTestCatalog({
+      'a.md': 'older',
+    });
+    jest
+      .spyOn(database, 'executeBatch')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await saveSheet('a.md', 'newer');
+
+    await catalog.scanLibrary();
+
+    expect(errors).toEqual([new Error('SQLITE_FULL')]);
+    expect(await catalog.getIndexedText('a.md')).toBe('newer');
   });
 
   it('wins over a read that began before it', async () => {

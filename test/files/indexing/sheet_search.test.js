@@ -28,6 +28,7 @@ it.each([
   ['ghtho', 'The lighthouse', 'ghtho'],
   ['CAFE', 'Un café noir', 'café'],
   ['café', 'Un CAFE\u0301 noir', 'CAFE\u0301'],
+  ['noir', 'the\u0301\ncafe\u0301 noir\nthe\u0301', 'noir'],
   ['lodz', 'In Łódź', 'Łódź'],
   ['οδος', 'Η ΟΔΌΣ', 'ΟΔΌΣ'],
   ["don't", 'I don’t know', 'don’t'],
