@@ -64,6 +64,17 @@ it('removes a list marker with Backspace', async () => {
   await expectMarkedText(editor, '‸a');
 });
 
+it('autocorrects inside bold text', async () => {
+  const editor = await browser.openEditor('**teh‸**');
+
+  await editor.driver.executeScript(`
+    getSelection().modify('extend', 'backward', 'word');
+    document.execCommand('insertText', false, 'the');
+  `);
+
+  await expectMarkedText(editor, '**the‸**');
+});
+
 it('hides markup away from the cursor in Formatted', async () => {
   const editor = await browser.openEditor(SAMPLE_TEXT);
 

@@ -39,8 +39,4 @@ export function applyAppearance(appearance) {
     root.style.setProperty(name, value);
   }
   root.classList.toggle('is-dark', Boolean(appearance.isDark));
-  root.classList.toggle(
-    'is-motion-reduced',
-    Boolean(appearance.isMotionReduced),
-  );
 }

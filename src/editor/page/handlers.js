@@ -130,6 +130,8 @@ export function createEditorHandlers(host, parent) {
         return {
           selection: EditorSelection.create([range]),
           effects: EditorView.scrollIntoView(range, scrollOptions),
+          // Formatted shows the markup around a search selection.
+          userEvent: range.empty ? undefined : 'select.search',
         };
       });
     },
@@ -146,7 +148,11 @@ export function createEditorHandlers(host, parent) {
       ...search.shownDocumentHandlers,
       runCommand: ({commandId}) => runCommand(commandId),
       ...primaryViewHandlers,
-      focusEditor: () => workspace.getActiveView().focus(),
+      focusEditor() {
+        // The keyboard's resize keeps the cursor in view if it is in view now.
+        workspace.captureReadingPosition();
+        workspace.getActiveView().focus();
+      },
       blurEditor: () => document.activeElement.blur(),
     }),
   };

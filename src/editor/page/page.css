@@ -69,3 +69,12 @@ body .cm-editor .cm-content {
 .cm-editor .cm-line {
   padding: 0;
 }
+
+/* Generated content, because a placeholder element would disturb the IME. */
+.cm-editor.is-empty .cm-line::before {
+  content: 'Start writing…';
+  position: absolute;
+  color: var(--color-secondary-text);
+  white-space: nowrap;
+  pointer-events: none;
+}

@@ -192,3 +192,16 @@ it('cancels the navigation of a clicked anchor', async () => {
 
   expect(await editor.page.evaluate(() => location.hash)).toBe('');
 });
+
+it('shows a prompt only while the sheet is empty', async () => {
+  const editor = await openEditor('‸');
+  const getPrompt = () =>
+    editor.page
+      .locator('.cm-line')
+      .evaluate(line => getComputedStyle(line, '::before').content);
+  expect(await getPrompt()).toBe('"Start writing…"');
+
+  await editor.page.keyboard.type('a');
+
+  expect(await getPrompt()).toBe('none');
+});

@@ -8,12 +8,6 @@ const ANDROID_OPTIONS = {
     'Mozilla/5.0 (Linux; Android 15; Pixel 9; wv) AppleWebKit/537.36 (KHTML, like Gecko) Version/4.0 Chrome/130.0.0.0 Mobile Safari/537.36',
 };
 
-const IOS_OPTIONS = {
-  ...ANDROID_OPTIONS,
-  userAgent:
-    'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Mobile/15E148',
-};
-
 const openEditor = setUpEditorSuite();
 
 // Drives Chromium's own input method, which fires real composition events.
@@ -65,7 +59,8 @@ describe.each([
   {view: 'formatted'},
   {view: 'dual', focusMode: 'sentence', typewriter: true},
 ])('with %j', options => {
-  const iosOptions = {...options, contextOptions: IOS_OPTIONS};
+  // iOS edits without composing, so CodeMirror's Android handling must be off.
+  const iosOptions = {...options, contextOptions: {hasTouch: true}};
 
   it('composes a tag', async () => {
     const editor = await openEditorWithIme('‸', options);

@@ -65,6 +65,7 @@ it.each([
   ['bulletList', '1. a‸', '- a‸'],
   ['bulletList', '* [x] a‸', '* a‸'],
   ['task', '* a‸', '* [ ] a‸'],
+  ['code', '- ```js\n  a‸\n  ```', '- a‸'],
   ['quote', '> > a‸', '> a‸'],
 ])('%s converts %j', expectCommandResult);
 

@@ -39,6 +39,8 @@ it.each([
     '1. a\n   - b\n2. ‸',
   ],
   ['does not continue a heading', '# a‸', '# a\n‸'],
+  ['moves a heading down from its first character', '# ‸a', '\n# ‸a'],
+  ['keeps a line of spaces', '  ‸', '  \n‸'],
   ['does not continue a rule', '* * *‸', '* * *\n‸'],
   ['keeps only the indent in code', '```\n  - a‸\n```', '```\n  - a\n  ‸\n```'],
   ['keeps the spaces of a hard break', '- a  ‸', '- a  \n- ‸'],

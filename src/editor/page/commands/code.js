@@ -1,4 +1,4 @@
-import {getSelectedLines} from '../syntax/line_prefix';
+import {getLineAt, getSelectedLines, iterateLines} from '../syntax/line_prefix';
 import {findEnclosingNode} from '../syntax/nodes';
 import {
   createBacktickFence,
@@ -8,12 +8,16 @@ import {
 
 const MIN_FENCE_LENGTH = 3;
 
+// The language name goes with the opening fence; a list marker before it stays.
 function removeFences({doc}, node) {
   const [opening, closing] = node
     .getChildren('CodeMark')
-    .map(mark => doc.lineAt(mark.from));
+    .map(mark => getLineAt(doc, mark.from));
+  const [firstLine] = iterateLines(doc, opening, 1);
   const changes = [
-    {from: opening.from, to: Math.min(opening.to + 1, doc.length)},
+    opening.marker && firstLine
+      ? {from: node.from, to: firstLine.markerFrom}
+      : {from: opening.from, to: firstLine?.from ?? opening.to},
   ];
   if (closing) {
     changes.push({from: closing.from - 1, to: closing.to});

@@ -65,7 +65,17 @@ function endBlock(state, line) {
 export function insertLineBreak(state) {
   const {from, to} = state.selection.main;
   const line = getLineAt(state.doc, from);
-  const hasPrefix = line.headingFrom > line.from;
+  if (
+    line.heading &&
+    !line.isEmpty &&
+    !line.marker &&
+    from === to &&
+    to === line.contentFrom
+  ) {
+    // Before its first character, the heading moves down whole.
+    return {changes: {from: line.from, insert: `${line.quote.trimEnd()}\n`}};
+  }
+  const hasPrefix = line.quote || line.marker || (line.indent && !line.isEmpty);
   if (!hasPrefix || from < line.markerFrom || to > line.to) {
     return createLineBreakSpec(state, '');
   }

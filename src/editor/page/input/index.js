@@ -19,6 +19,9 @@ function dispatchInput(view, spec, userEvent) {
 }
 
 export const editingExtensions = [
+  EditorView.editorAttributes.of(({state}) =>
+    state.doc.length === 0 ? {class: 'is-empty'} : null,
+  ),
   EditorView.contentAttributes.of({
     autocapitalize: 'sentences',
     autocorrect: 'on',

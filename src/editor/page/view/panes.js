@@ -4,7 +4,13 @@ import {createPaneState} from '../pane_state';
 import {getFoldedHeadingOffsets, isMirroredEffect} from '../rendering';
 import {mirrorTransaction, synchronizeScroll} from './dual_panes';
 
-const ACTIVATION_EVENT_TYPES = ['pointerdown', 'wheel', 'focusin', 'keydown'];
+const ACTIVATION_EVENT_TYPES = [
+  'pointerdown',
+  'wheel',
+  'focusin',
+  'keydown',
+  'beforeinput',
+];
 
 // The views on screen. The primary view holds the document's state, with its
 // undo history. Dual adds a Raw secondary view that mirrors it. The active view
@@ -92,7 +98,7 @@ export function createPanes({parent, onScroll}) {
           extensions,
         }),
       );
-      parent.prepend(secondaryView.dom);
+      primaryView.dom.before(secondaryView.dom);
       scheduleSynchronization();
     },
 

@@ -51,11 +51,11 @@ export function createWorkspace({
     cancelScrollCapture();
     // A hidden web view has no layout to measure.
     if (shownRecord && window.innerHeight > 0) {
+      isFollowingCursor = isCursorVisible(panes.getActiveView());
       shownRecord.readingPosition = measureReadingPosition(
         panes.getActiveView(),
         shownRecord.readingPosition,
       );
-      isFollowingCursor = isCursorVisible(panes.getActiveView());
     }
   }
 
