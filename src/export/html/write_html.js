@@ -27,6 +27,8 @@ export async function serializeContent(content, task) {
   await task
     .createSubtask(0, 0.5)
     .visitItems([...imagesByElement], ([element, image]) => {
+      // WebKit may paint a page before it has decoded a large image.
+      element.attribs.decoding = 'sync';
       element.attribs.src = `data:${image.mimeType};base64,${toBase64(
         image.bytes,
       )}`;

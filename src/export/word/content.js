@@ -2,8 +2,8 @@ import {getParagraphOverrides} from '../blocks/paragraph_collector';
 import {groupRunsByLink, isRightToLeft} from '../blocks/runs';
 import {createDrawing} from './drawing';
 import {createParagraphProperties, createRunProperties} from './properties';
-import {createTable} from './tables';
-import {createXml} from './xml';
+import {listTableWriters} from './tables';
+import {createXml, serializeXml} from './xml';
 
 const REFERENCE_FORMAT = {styleId: 'FootnoteReference'};
 const PRESERVED_SPACE = {'xml:space': 'preserve'};
@@ -134,10 +134,10 @@ export function createContentWriter({
     ]);
   }
 
-  function createBlock(block) {
+  function listBlockWriters(block) {
     return block.type === 'table'
-      ? createTable(block, style, createParagraph)
-      : createParagraph(block);
+      ? listTableWriters(block, style, createParagraph)
+      : [() => serializeXml(createParagraph(block))];
   }
 
   function createFootnote([firstParagraph, ...otherParagraphs], number) {
@@ -147,9 +147,13 @@ export function createContentWriter({
     ];
     return createXml('w:footnote', {'w:id': number}, [
       createParagraph(firstParagraph, numberRuns),
-      ...otherParagraphs.map(createBlock),
+      ...otherParagraphs.map(paragraph => createParagraph(paragraph)),
     ]);
   }
 
-  return {createBlock, createFootnote};
+  function createNoteWriter(paragraphs, index) {
+    return () => serializeXml(createFootnote(paragraphs, index + 1));
+  }
+
+  return {listBlockWriters, createNoteWriter};
 }

@@ -1,7 +1,7 @@
 import {convertToTwips} from '../styles/page_layout';
 import {CELL_PADDING, getCellBorders} from '../styles/paragraph_styles';
 import {createBorder, createShading} from './properties';
-import {createOptionalXml, createXml} from './xml';
+import {createOptionalXml, createXml, serializeXml, wrapWriters} from './xml';
 
 function createWidth(tagName, points) {
   return createXml(tagName, {'w:w': convertToTwips(points), 'w:type': 'dxa'});
@@ -24,7 +24,7 @@ function createTableProperties({indent, columnWidths}) {
   ]);
 }
 
-export function createTable(table, style, createParagraph) {
+export function listTableWriters(table, style, createParagraph) {
   function createCell(row, paragraphs, columnIndex) {
     const background = row.isHeader && style.tableHeader.background;
     return createXml('w:tc', {}, [
@@ -52,9 +52,13 @@ export function createTable(table, style, createParagraph) {
   const columns = table.columnWidths.map(width =>
     createXml('w:gridCol', {'w:w': convertToTwips(width)}),
   );
-  return createXml('w:tbl', {}, [
-    createTableProperties(table),
-    createXml('w:tblGrid', {}, columns),
-    ...table.rows.map(createRow),
-  ]);
+  return wrapWriters(
+    rows =>
+      createXml('w:tbl', {}, [
+        createTableProperties(table),
+        createXml('w:tblGrid', {}, columns),
+        ...rows,
+      ]),
+    table.rows.map(row => () => serializeXml(createRow(row))),
+  );
 }

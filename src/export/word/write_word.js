@@ -22,9 +22,9 @@ import {createParagraphProperties} from './properties';
 import {
   createXml,
   serializePart,
-  serializePartEnds,
-  serializeXml,
   WORD_NAMESPACES,
+  wrapWriters,
+  XML_DECLARATION,
 } from './xml';
 
 function createPageNumberPart(style, title) {
@@ -97,14 +97,13 @@ export async function writeWord({content, title, style, layout, task}) {
     return documentRelationships.addPart(name);
   }
 
-  async function addLongPart({name, createRoot, items, createItem, subtask}) {
-    const [startText, endText] = serializePartEnds(createRoot);
+  async function addLongPart({name, createRoot, childWriters, subtask}) {
     const part = wordPackage.openPart(name);
-    part.writeText(startText);
-    await subtask.visitItems(items, (item, index) =>
-      part.writeText(serializeXml(createItem(item, index + 1))),
+    part.writeText(XML_DECLARATION);
+    await subtask.visitItems(wrapWriters(createRoot, childWriters), writeXml =>
+      part.writeText(writeXml()),
     );
-    part.closeEntry(endText);
+    part.closeEntry('');
   }
 
   const pageNumberPartName = paragraphStyles.PageNumber.name;
@@ -125,8 +124,9 @@ export async function writeWord({content, title, style, layout, task}) {
           createSectionProperties(layout, pageNumberReference),
         ]),
       ]),
-    items: blocks,
-    createItem: createWriter(documentRelationships).createBlock,
+    childWriters: blocks.flatMap(
+      createWriter(documentRelationships).listBlockWriters,
+    ),
     subtask: task.createSubtask(0.1, 0.95),
   });
   await addLongPart({
@@ -136,8 +136,7 @@ export async function writeWord({content, title, style, layout, task}) {
         ...SEPARATOR_NOTES.map(createSeparatorNote),
         ...children,
       ]),
-    items: notes,
-    createItem: createWriter(noteRelationships).createFootnote,
+    childWriters: notes.map(createWriter(noteRelationships).createNoteWriter),
     subtask: task.createSubtask(0.95, 1),
   });
   documentRelationships.addPart('footnotes');

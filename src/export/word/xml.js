@@ -1,6 +1,6 @@
 import {DOMImplementation, XMLSerializer} from '@xmldom/xmldom';
 
-const XML_DECLARATION =
+export const XML_DECLARATION =
   '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const CONTENT_MARKER = 'content';
 
@@ -66,11 +66,15 @@ export function serializePart(rootElement) {
   return XML_DECLARATION + serializeXml(rootElement);
 }
 
-// Returns the text before and after the children of `createRoot(children)`, so
-// that a long part can be written a block at a time.
-export function serializePartEnds(createRoot) {
+// Returns functions that give, in order, the text of `createParent(children)` with
+// the output of `childWriters` as its children. A long element is built and
+// serialized one child at a time this way.
+export function wrapWriters(createParent, childWriters) {
   const marker = xmlDocument.createComment(CONTENT_MARKER);
-  return serializePart(createRoot([marker])).split(serializeXml(marker));
+  const [startText, endText] = serializeXml(createParent([marker])).split(
+    serializeXml(marker),
+  );
+  return [() => startText, ...childWriters, () => endText];
 }
 
 export function formatColor(color) {

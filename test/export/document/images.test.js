@@ -59,7 +59,7 @@ describe('embedding', () => {
         files: {'p.png': PNG},
       }),
     ).toBe(
-      '<p class="figure"><img alt="A" width="200" src="data:image/png"></p><p><strong>b</strong></p>',
+      '<p class="figure"><img alt="A" width="200" decoding="sync" src="data:image/png"></p><p><strong>b</strong></p>',
     );
   });
 
@@ -68,7 +68,9 @@ describe('embedding', () => {
       await exportHtmlBody('<img src="p.png" onerror="alert(1)">', {
         files: {'p.png': PNG},
       }),
-    ).toBe('<p class="figure"><img alt src="data:image/png"></p>');
+    ).toBe(
+      '<p class="figure"><img alt decoding="sync" src="data:image/png"></p>',
+    );
   });
 });
 
