@@ -105,6 +105,17 @@ describe('Formatted', () => {
     expect((await lines.nth(1).boundingBox()).height).toBeLessThan(14);
   });
 
+  it.each(['a\n\n***', '```\na\n```', 'a\n\n## '])(
+    'keeps the height of the hidden last line of %j',
+    async text => {
+      const {page} = await openEditor(text);
+
+      expect(
+        (await page.locator('.cm-line').last().boundingBox()).height,
+      ).toBeGreaterThan(10);
+    },
+  );
+
   it('leaves room for text nested 60 levels deep', async () => {
     const editor = await openEditor(`${'- '.repeat(60)}text`);
 

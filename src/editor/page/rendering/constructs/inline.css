@@ -109,3 +109,11 @@ span[contenteditable='false']:empty:not([class]) + img.cm-widgetBuffer {
 img.cm-widgetBuffer:has(+ span[contenteditable='false']:empty:not([class])) {
   position: absolute;
 }
+
+/* These lines can hold only a hidden marker, and take their height from it. */
+.cm-editor
+  .cm-content
+  .cm-line:is(.md-code-fence, .md-heading, .md-heading-underline, .md-rule)
+  img.cm-widgetBuffer {
+  position: static;
+}
