@@ -7,7 +7,7 @@ import {
   serializePart,
 } from './xml';
 
-// Without a JIT, compressing the text takes twice as long as the rest of the
+// Without a JIT, compressing the text takes about as long as the rest of the
 // export, and images are compressed already. Entries are still DEFLATE streams,
 // since some readers refuse a streamed entry that is stored.
 const COMPRESSION_LEVEL = 0;
