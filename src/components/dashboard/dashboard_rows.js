@@ -144,7 +144,12 @@ const useStyles = createStylesHook(colors => ({
     borderBottomRightRadius: 2,
     backgroundColor: colors.accent,
   },
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    marginVertical: -6,
+  },
   chipTarget: {maxWidth: '100%', justifyContent: 'center'},
   chip: {
     paddingHorizontal: 12,

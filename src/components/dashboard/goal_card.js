@@ -58,7 +58,7 @@ function GoalCard({path, counts}) {
           aria-label="Set a Goal"
           icon="target"
           title="Set a Goal"
-          subtitle="A length to aim for, with a deadline if you like"
+          subtitle="A length to aim for, and a deadline"
           trailingIcon="chevron-right"
           onPress={openEditor}
           style={styles.invitation}

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {Switch} from 'react-native';
+import {Platform, Switch} from 'react-native';
 import {toDeadline} from '../../utils/goals';
 import Card from '../base/card';
 import Row from '../base/row';
@@ -7,6 +7,17 @@ import {useViews} from '../base/store_context';
 import {useTheme} from '../base/theme_context';
 
 const SUGGESTED_DAY_COUNT = 7;
+
+// An iOS switch keeps its white thumb. Android's thumb carries the color, and
+// would otherwise take that of the activity's theme.
+function getSwitchColors(colors, isOn) {
+  return Platform.OS === 'android'
+    ? {
+        trackColor: {true: `${colors.accent}66`, false: colors.border},
+        thumbColor: isOn ? colors.accent : colors.secondaryText,
+      }
+    : {trackColor: {true: colors.accent, false: colors.border}};
+}
 
 // `deadline` is as in a goal, and onChange receives the same.
 export default function DeadlineCard({deadline, onChange}) {
@@ -24,7 +35,7 @@ export default function DeadlineCard({deadline, onChange}) {
           aria-label="Deadline"
           value={deadline !== null}
           onValueChange={toggleDeadline}
-          trackColor={{true: theme.colors.accent}}
+          {...getSwitchColors(theme.colors, deadline !== null)}
         />
       </Row>
       {deadline !== null && (

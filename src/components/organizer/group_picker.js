@@ -11,6 +11,7 @@ import Button from '../base/button';
 import Label from '../base/label';
 import ModalScreen from '../base/modal_screen';
 import Row from '../base/row';
+import SectionTitle from '../base/section_title';
 import {useStore} from '../base/store_context';
 import CardSegment from '../dashboard/card_segment';
 import CloseButton from '../header/close_button';
@@ -90,7 +91,7 @@ function GroupPicker({path}) {
 
   return (
     <ModalScreen
-      title={`Move “${organizer.getItemName(path)}”`}
+      title="Choose a Group"
       leading={<CloseButton label="Cancel" />}
       trailing={
         <TextButton
@@ -112,6 +113,11 @@ function GroupPicker({path}) {
         renderItem={renderGroup}
         keyExtractor={group => `/${group.path}`}
         contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <SectionTitle style={styles.title}>
+            Move “{organizer.getItemName(path)}” to
+          </SectionTitle>
+        }
       />
       <Button
         label="New group"
@@ -125,7 +131,8 @@ function GroupPicker({path}) {
 
 const styles = StyleSheet.create({
   banner: {marginHorizontal: SCREEN_MARGIN, marginBottom: 8},
-  list: {paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 16},
+  list: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16},
+  title: {paddingTop: 8},
 });
 
 export default observer(GroupPicker);

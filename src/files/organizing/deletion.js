@@ -65,8 +65,12 @@ export async function deleteItem(
     .filter(sheetPath => isPathWithin(sheetPath, path))
     .map(sheetPath => sessions.acquireSession(sheetPath));
   try {
+    // A dirty session is left as it is: a save could start a conflict.
     await Promise.all(
-      sessions.listSessions(path).map(session => session.synchronizeFile()),
+      sessions
+        .listSessions(path)
+        .filter(session => !session.isDirty)
+        .map(session => session.synchronizeFile()),
     );
     await sessions.runExclusively(path, async openSessions => {
       await keepSheets(addOpenSheets(sheets, openSessions));

@@ -9,7 +9,7 @@ import {
   joinPath,
 } from '../../utils/paths';
 import {FileNotFound, FileTooLarge} from '../errors';
-import {createDirectories, createNumberedFile} from '../file_names';
+import {importImage} from '../images/import_image';
 
 export const ASSETS_DIRECTORY_NAME = 'assets';
 
@@ -30,22 +30,19 @@ async function readImageBytes(libraryFiles, path) {
 }
 
 // Resolves to the path of the copy. An identical file of that name is reused.
-async function copyImage(libraryFiles, {fileName, bytes, directoryPath}) {
-  await createDirectories(libraryFiles, directoryPath);
-  const path = joinPath(directoryPath, fileName);
+async function copyImage(libraryFiles, {fileName, bytes, sheetPath}) {
+  const path = joinPath(getAssetsPath(sheetPath), fileName);
   const existingBytes = await readImageBytes(libraryFiles, path);
   if (existingBytes !== null && areBytesEqual(existingBytes, bytes)) {
     return path;
   }
-  const extension = getExtension(fileName);
-  const baseName = fileName.slice(0, fileName.length - extension.length);
-  const createdFile = await createNumberedFile(libraryFiles, {
-    directoryPath,
+  const {relativePath} = await importImage(libraryFiles, {
+    sheetPath,
+    fileName,
+    extension: getExtension(fileName),
     bytes,
-    getFileName: number =>
-      number === 1 ? fileName : `${baseName}-${number}${extension}`,
   });
-  return createdFile.path;
+  return joinPath(getParentPath(sheetPath), relativePath);
 }
 
 // Copies the images that `text` shows from the assets directory beside fromPath
@@ -69,7 +66,7 @@ export async function copySheetImages(
       const copyPath = await copyImage(libraryFiles, {
         fileName: getFileName(path),
         bytes,
-        directoryPath: getAssetsPath(toPath),
+        sheetPath: toPath,
       });
       copyPaths.set(source, copyPath);
     }
