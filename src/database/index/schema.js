@@ -57,6 +57,10 @@ const SCHEMA_STATEMENTS = [
   // Both columns hold folded text; the rowid is the sheet's id.
   `CREATE VIRTUAL TABLE index_search
     USING fts5(name, body, tokenize = 'trigram case_sensitive 1')`,
+  // Fewer segment writes and merges than the defaults shorten the first index.
+  "INSERT INTO index_search (index_search, rank) VALUES ('hashsize', 8000000)",
+  "INSERT INTO index_search (index_search, rank) VALUES ('automerge', 16)",
+  "INSERT INTO index_search (index_search, rank) VALUES ('crisismerge', 32)",
 ];
 
 export async function prepareIndexSchema(database, libraryId) {
