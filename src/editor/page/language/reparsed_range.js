@@ -21,7 +21,7 @@ function findCommonBlockStart(oldTree, newTree, offset) {
       return block.from;
     }
   }
-  return newTree.length + 1;
+  return null;
 }
 
 function findReparsedRange({changes, startState, state}) {
@@ -38,15 +38,19 @@ function findReparsedRange({changes, startState, state}) {
     getPrecedingBlockStart(newTree, changeFrom),
   );
   const lineEnd = state.doc.lineAt(changeTo).to;
+  const blockStart = findCommonBlockStart(oldTree, newTree, lineEnd);
   return {
     from: state.doc.lineAt(from).from,
-    to: findCommonBlockStart(oldTree, newTree, lineEnd) - 1,
+    to:
+      blockStart === null
+        ? state.doc.length
+        : state.doc.lineAt(blockStart).from - 1,
   };
 }
 
 const rangesByChanges = new WeakMap();
 
-// Returns the range of the new document outside which the syntax is unchanged.
+// Returns the whole lines of the new document outside which the syntax is unchanged.
 // `update` is a transaction or view update that changes the document.
 export function getReparsedRange(update) {
   if (!rangesByChanges.has(update.changes)) {

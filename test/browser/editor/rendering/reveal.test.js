@@ -88,6 +88,16 @@ it('restyles the text below a fence as it is typed', async () => {
   await expectShownText(editor, '~~~\n\n*a*\n\n# b');
 });
 
+it('keeps an indented block styled while the text above it is edited', async () => {
+  const editor = await openAtCursor('a‸\n\n    code');
+
+  await editor.page.keyboard.type('b');
+
+  expect(await editor.page.locator('.md-code').allTextContents()).toEqual([
+    'code',
+  ]);
+});
+
 it('makes a link when its definition is typed elsewhere', async () => {
   const editor = await openAtCursor('[a]\n\nb\n\n[a]: ‸');
 
