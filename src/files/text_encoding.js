@@ -32,10 +32,11 @@ export const NEW_SHEET_FORMAT = Object.freeze({
 export class InvalidText extends Error {
   name = 'InvalidText';
 
-  constructor({bytes, encoding, reason}) {
+  constructor({bytes, encoding, reason, hasNul = false}) {
     super(`decodeSheet failed: encoding=${encoding} reason=${reason}`);
     this.bytes = bytes;
     this.encoding = encoding;
+    this.hasNul = hasNul;
   }
 }
 
@@ -58,7 +59,12 @@ export function decodeSheet(bytes) {
   }
   // NUL marks binary data or UTF-16 without a BOM, and SQLite cuts text at it.
   if (rawText.includes('\0')) {
-    throw new InvalidText({bytes, encoding, reason: 'text contains NUL'});
+    throw new InvalidText({
+      bytes,
+      encoding,
+      reason: 'text contains NUL',
+      hasNul: true,
+    });
   }
   const hasBOM = rawText.startsWith(BOM);
   const {text, ...endings} = normalizeLineEndings(

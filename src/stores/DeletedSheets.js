@@ -111,10 +111,9 @@ const DeletedSheets = LibraryScoped.named('DeletedSheets')
         const expiredSheets = sheets.filter(
           sheet => getRemainingDayCount(sheet) === 0,
         );
-        if (scope === self.scope && expiredSheets.length > 0) {
+        // Also reloads the list, whose day counts may have changed.
+        if (scope === self.scope && sheets.length > 0) {
           yield* purgeSheets(expiredSheets);
-        } else if (indexedSheets.length > 0) {
-          yield* loadSheets();
         }
       }),
 

@@ -19,7 +19,9 @@ export function getFileNotice({fileStatus, error, isDirty}) {
     case 'invalidText':
       return {
         icon: 'lock',
-        title: `This file isn't ${error.encoding} text`,
+        title: error.hasNul
+          ? "This file contains null characters, so it isn't plain text"
+          : `This file isn't ${error.encoding} text`,
         message:
           "Deckle won't change it. To edit it, save it as UTF-8 in the app that made it.",
       };

@@ -1,0 +1,229 @@
+import {screen} from '@testing-library/react-native';
+import {createAndroidDevice} from '../../fakes/native/android_device';
+import {expectWarnings} from '../../support/console_output';
+import {renderWithSheet} from '../../support/failures';
+import {
+  advanceTime,
+  performAction,
+  pressButton,
+  setAppState,
+  TABLET_WINDOW,
+} from '../../support/interactions';
+
+describe('a killed web view', () => {
+  it('returns with the unsaved text and the cursor', async () => {
+    const app = await renderWithSheet({files: {'Plan.md': ''}});
+    await app.typeText('abc');
+    await performAction(() =>
+      app.editorPage.sendDocumentMessage('editorStateChanged', {
+        cursorOffset: 2,
+        selectionEnd: 2,
+      }),
+    );
+
+    await app.killWebView();
+
+    expect(app.editorPage.getLastMessage('openDocument')).toMatchObject({
+      text: 'abc',
+      editorState: {cursorOffset: 2},
+    });
+  });
+
+  it('goes on saving the whole text', async () => {
+    const app = await renderWithSheet();
+    await app.typeText('!');
+
+    await app.killWebView();
+    await app.typeAndWaitForAutosave('?');
+
+    expect(app.getFileText()).toBe('one!?');
+  });
+});
+
+describe('a killed app', () => {
+  it('writes at launch the text that a hung read held back', async () => {
+    const app = await renderWithSheet();
+    app.delayMethod('readFile', 50000);
+    await app.typeText('!');
+    await setAppState('background');
+
+    app.repairFiles();
+    await app.killAndRelaunchApp();
+
+    expect(app.getFileText()).toBe('one!');
+  });
+
+  it('keeps saved text that a sync tool overwrites before the next launch', async () => {
+    const app = await renderWithSheet();
+    await app.typeAndWaitForAutosave('!');
+
+    app.libraryFiles.setFile('Plan.md', 'two');
+    await app.killAndRelaunchApp();
+
+    expect(await app.listVersions()).toContainEqual({
+      reason: 'interval',
+      text: 'one!',
+    });
+  });
+
+  it('has the text and no stray file after a crash at each step of an Android save', async () => {
+    const device = createAndroidDevice({'Plan.md': 'start'});
+    let services;
+    const app = await renderWithSheet({
+      windowSize: TABLET_WINDOW,
+      prepareServices(launchServices) {
+        services = launchServices;
+        services.libraryFiles = device.createLibraryFiles();
+        services.directoryPicker.pickDirectory = async () => ({
+          ...device.library,
+          name: 'Notes',
+        });
+      },
+    });
+    let expectedText = 'start';
+    let crashIndex = 0;
+
+    for (let hasCrashed = true; hasCrashed; crashIndex++) {
+      await app.typeText(` ${crashIndex}`);
+      expectedText += ` ${crashIndex}`;
+      let remainingStepCount = crashIndex;
+      device.setInterceptor(() => {
+        if (remainingStepCount-- === 0) {
+          device.crashProcess();
+          app.disconnectDatabase();
+        }
+      });
+      await advanceTime(1000);
+      hasCrashed = remainingStepCount < 0;
+      device.setInterceptor(null);
+      device.crashProcess();
+      services.libraryFiles = device.createLibraryFiles();
+      await app.killAndRelaunchApp();
+
+      expect(device.files.listFilePaths()).toEqual(['Plan.md']);
+      expect(device.files.getFileText('Plan.md')).toBe(expectedText);
+      expect(app.editorPage.getText()).toBe(expectedText);
+    }
+    expect(crashIndex).toBeGreaterThan(15);
+  }, 180000);
+});
+
+describe('a full disk', () => {
+  beforeEach(expectWarnings);
+
+  it('recovers from the database the text that the file refused', async () => {
+    const app = await renderWithSheet();
+    app.failMethods('replaceFile');
+    await app.typeAndWaitForAutosave('!');
+
+    app.repairFiles();
+    await app.killAndRelaunchApp();
+
+    expect(app.getFileText()).toBe('one!');
+  });
+
+  it('writes the file when only the database is full', async () => {
+    const app = await renderWithSheet();
+    app.setDatabaseFull(true);
+
+    await app.typeAndWaitForAutosave('!');
+
+    expect(app.getFileText()).toBe('one!');
+  });
+
+  it('saves once there is space, after both refused the text', async () => {
+    const app = await renderWithSheet();
+    app.setDatabaseFull(true);
+    app.failMethods('replaceFile');
+    await app.typeAndWaitForAutosave('!');
+
+    app.setDatabaseFull(false);
+    app.repairFiles();
+    await advanceTime(5000);
+
+    expect(app.getFileText()).toBe('one!');
+  });
+
+  it('keeps the text of a tab that is closed while both refuse it', async () => {
+    const app = await renderWithSheet({
+      files: {'Plan.md': 'one', 'Notes.md': ''},
+      sheetName: 'Notes',
+      windowSize: TABLET_WINDOW,
+    });
+    await app.openSheet('Plan');
+    app.setDatabaseFull(true);
+    app.failMethods('replaceFile');
+    await app.typeText('!');
+
+    await pressButton('Close Plan');
+    await app.openSheet('Plan');
+
+    expect(app.editorPage.getText()).toBe('one!');
+  });
+});
+
+describe('lost folder access', () => {
+  async function renderLostAccess() {
+    const app = await renderWithSheet();
+    app.libraryFiles.setAccessible(false);
+    await app.typeAndWaitForAutosave('!');
+    return app;
+  }
+
+  it('shows Welcome', async () => {
+    await renderLostAccess();
+
+    expect(
+      screen.getByText("Can't open this folder — choose again"),
+    ).toBeOnTheScreen();
+  });
+
+  it('writes the unsaved text when the folder is chosen again', async () => {
+    const app = await renderLostAccess();
+    await app.killAndRelaunchApp();
+
+    app.libraryFiles.setAccessible(true);
+    await pressButton('Choose a Folder');
+
+    expect(app.getFileText()).toBe('one!');
+  });
+
+  it('writes the unsaved text when access has returned on resume', async () => {
+    const app = await renderLostAccess();
+    await setAppState('background');
+
+    app.libraryFiles.setAccessible(true);
+    await setAppState('active');
+
+    expect(app.getFileText()).toBe('one!');
+  });
+});
+
+describe('a damaged database', () => {
+  async function renderDamagedDatabase() {
+    const app = await renderWithSheet({sheetName: null});
+    jest
+      .spyOn(app.sqlite, 'openConnection')
+      .mockRejectedValueOnce(new Error('file is not a database'));
+    await app.killAndRelaunchApp();
+    return app;
+  }
+
+  it('is set aside, and the writer is told', async () => {
+    const app = await renderDamagedDatabase();
+
+    expect(app.sqlite.setAsideFileNames).toEqual(['deckle.sqlite']);
+    expect(app.dialogs.getOpenDialog().title).toBe(
+      'Deckle had to start a new database',
+    );
+  });
+
+  it('still lets the sheets open', async () => {
+    const app = await renderDamagedDatabase();
+    await app.answerDialog('OK');
+
+    await app.openSheet('Plan');
+
+    expect(app.editorPage.getText()).toBe('one');
+  });
+});

@@ -1,0 +1,127 @@
+import {screen} from '@testing-library/react-native';
+import {expectWarnings} from '../../support/console_output';
+import {renderWithSheet} from '../../support/failures';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+} from '../../support/interactions';
+
+async function renderEditedSheet() {
+  const app = await renderWithSheet({files: {'Plan.md': '# left at dawn'}});
+  await app.typeAndWaitForAutosave(' today');
+  await app.runShortcut('showVersions');
+  return app;
+}
+
+describe('taking versions', () => {
+  it('keeps the text from before the first edit', async () => {
+    const app = await renderWithSheet();
+
+    await app.typeAndWaitForAutosave('!');
+    await app.typeAndWaitForAutosave('?');
+
+    expect(await app.listVersions()).toEqual([
+      {reason: 'interval', text: 'one'},
+    ]);
+  });
+
+  it('takes none of a sheet that is only read', async () => {
+    const app = await renderWithSheet();
+
+    await advanceTime(11 * 60 * 1000);
+
+    expect(await app.listVersions()).toEqual([]);
+  });
+
+  it('saves the file and a version on the shortcut, with a toast', async () => {
+    const app = await renderWithSheet({files: {'Plan.md': ''}});
+    await app.typeText('one');
+
+    await app.runShortcut('saveVersion');
+
+    expect(await app.listVersions()).toEqual([{reason: 'manual', text: 'one'}]);
+    expect(app.getFileText()).toBe('one');
+    expect(app.toasts.showToast).toHaveBeenCalledWith('Version saved');
+  });
+
+  it('says when a version cannot be saved', async () => {
+    expectWarnings();
+    const app = await renderWithSheet();
+    app.setDatabaseFull(true);
+
+    await app.runShortcut('saveVersion');
+
+    expect(app.toasts.showToast.mock.calls).toEqual([
+      ["Couldn't save a version"],
+    ]);
+  });
+});
+
+describe('the screen', () => {
+  it('lists a version saved from its empty state', async () => {
+    const app = await renderWithSheet();
+    await app.runShortcut('showVersions');
+
+    await pressButton('Save a Version');
+
+    expect(
+      screen.getByRole('button', {name: /Saved by you, 1 word$/}),
+    ).toBeSelected();
+  });
+
+  it('counts words without markup and stores the count', async () => {
+    const app = await renderEditedSheet();
+
+    expect(screen.getByText('3 words')).toBeOnTheScreen();
+    expect(await app.queryDatabase('SELECT word_count FROM versions')).toEqual([
+      {word_count: 3},
+    ]);
+  });
+
+  it('previews the selected version', async () => {
+    await renderEditedSheet();
+
+    expect(screen.getByText('# left at dawn')).toBeOnTheScreen();
+  });
+
+  it('shows what has changed since', async () => {
+    await renderEditedSheet();
+
+    await pressControl('tab', 'Changes since');
+
+    expect(
+      screen.getByLabelText('# left at dawn (added: today)'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('restoring', () => {
+  it('is taken back by Undo', async () => {
+    const app = await renderEditedSheet();
+    await pressButton('Restore This Version');
+    expect(app.getFileText()).toBe('# left at dawn');
+
+    await pressButton('Undo');
+
+    expect(app.getFileText()).toBe('# left at dawn today');
+  });
+
+  it('is a step in the undo history of the editor', async () => {
+    const app = await renderEditedSheet();
+
+    await pressButton('Restore This Version');
+
+    expect(app.editorPage.getLastMessage('applyChanges').isUndoable).toBe(true);
+  });
+
+  it('changes nothing when the current text cannot be kept', async () => {
+    expectWarnings();
+    const app = await renderEditedSheet();
+    app.setDatabaseFull(true);
+
+    await pressButton('Restore This Version');
+
+    expect(app.editorPage.getText()).toBe('# left at dawn today');
+  });
+});

@@ -1,0 +1,98 @@
+// The rendered app with one open sheet, and the ways in which its device fails.
+import {advanceTime, pressButton} from './interactions';
+import {renderApp} from './render_app';
+
+function waitForever() {
+  return new Promise(() => {});
+}
+
+// Returns the state that controls the failures.
+function injectDatabaseFailures({sqlite}) {
+  const state = {isFull: false, processId: 0, connection: null};
+  const {openConnection} = sqlite;
+  sqlite.openConnection = async fileName => {
+    const connection = await openConnection(fileName);
+    const {processId} = state;
+    const guardMethod = method => async (statements, parameters) => {
+      if (processId !== state.processId) {
+        return waitForever();
+      }
+      if (state.isFull && !/^\s*(SELECT|PRAGMA)/.test(statements)) {
+        throw new Error('database or disk is full');
+      }
+      return connection[method](statements, parameters);
+    };
+    state.connection = connection;
+    return {
+      ...connection,
+      execute: guardMethod('execute'),
+      executeBatch: guardMethod('executeBatch'),
+    };
+  };
+  return state;
+}
+
+// Opens `sheetName`, unless it is null. Other options go to renderApp.
+export async function renderWithSheet({
+  files = {'Plan.md': 'one'},
+  sheetName = 'Plan',
+  prepareServices,
+  ...options
+} = {}) {
+  let databaseState;
+  const app = await renderApp({
+    ...options,
+    files,
+    prepareServices(services) {
+      databaseState = injectDatabaseFailures(services);
+      return prepareServices?.(services);
+    },
+  });
+  if (sheetName !== null) {
+    await pressButton(sheetName);
+  }
+  const {libraryFiles} = app;
+  const queryDatabase = sql => databaseState.connection.execute(sql, []);
+  const interceptMethods = (methods, handleCall) =>
+    libraryFiles.setInterceptor(({method}) =>
+      methods.includes(method) ? handleCall() : undefined,
+    );
+
+  return {
+    ...app,
+    queryDatabase,
+    getFileText: (path = 'Plan.md') => libraryFiles.getFileText(path),
+    countWrites: () =>
+      libraryFiles.calls.filter(({method}) => method === 'replaceFile').length,
+    listVersions: () =>
+      queryDatabase('SELECT reason, text FROM versions ORDER BY id'),
+
+    async typeAndWaitForAutosave(text) {
+      await app.typeText(text);
+      await advanceTime(1000);
+    },
+
+    delayMethod: (method, duration) =>
+      interceptMethods(
+        [method],
+        () => new Promise(resolve => setTimeout(resolve, duration)),
+      ),
+    failMethods: (...methods) =>
+      interceptMethods(methods, () => Promise.reject(new Error('I/O failure'))),
+    repairFiles: () => libraryFiles.setInterceptor(null),
+    setDatabaseFull(isFull) {
+      databaseState.isFull = isFull;
+    },
+
+    // Nothing that the running app does from now on reaches the database.
+    disconnectDatabase() {
+      databaseState.processId++;
+    },
+
+    async killAndRelaunchApp() {
+      databaseState.processId++;
+      jest.clearAllTimers();
+      await app.relaunchApp();
+    },
+  };
+}
