@@ -1,3 +1,8 @@
+/* A browser scrolls a hidden overflow to follow the focus; a phone does not. */
+#workspace {
+  overflow: clip;
+}
+
 html,
 body,
 #root {

@@ -10,6 +10,7 @@ export const THEMES = {
 };
 
 const SCRIM_COLOR = 'rgba(0, 0, 0, 0.45)';
+const DARK_THUMB_COLOR = 'rgba(255, 255, 255, 0.18)';
 
 // Returns {colors, isDark} for a theme under the system's 'light' or 'dark' scheme.
 export function resolveTheme(themeId, colorScheme) {
@@ -17,6 +18,6 @@ export function resolveTheme(themeId, colorScheme) {
   const palette = colorScheme === 'dark' ? dark ?? light : light ?? dark;
   const isDark = palette === dark;
   // A segmented control's thumb must be lighter than its track.
-  const thumb = isDark ? palette.border : palette.card;
+  const thumb = isDark ? DARK_THUMB_COLOR : palette.card;
   return {colors: {...palette, scrim: SCRIM_COLOR, thumb}, isDark};
 }

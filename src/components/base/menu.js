@@ -18,6 +18,7 @@ function createAction(item, colors) {
       destructive: item.isDestructive === true,
       disabled: item.isDisabled === true,
     },
+    subactions: item.items?.map(subitem => createAction(subitem, colors)),
   };
 }
 
@@ -39,7 +40,8 @@ function createActions(sections, colors) {
 
 // The system's menu, opened by a tap or a long press on `children`. `sections` is
 // a list of lists of {id, label, symbol, isChecked, isDestructive, isDisabled,
-// onSelect}, where `symbol` is an SF Symbol and `id` defaults to the label.
+// onSelect}, where `symbol` is an SF Symbol and `id` defaults to the label. An
+// item with `items` is a submenu; Android allows one level of them.
 export default function Menu({
   sections,
   opensOnLongPress = false,
@@ -51,6 +53,7 @@ export default function Menu({
   const selectItem = ({nativeEvent}) =>
     sections
       .flat()
+      .flatMap(item => item.items ?? item)
       .find(item => getItemId(item) === nativeEvent.event)
       .onSelect();
   return (

@@ -1,11 +1,11 @@
 import {observer} from 'mobx-react';
 import {COMMANDS} from '../../editor/protocol/command_table';
-import IconButton from '../base/icon_button';
-import Menu from '../base/menu';
+import MenuButton from '../base/menu_button';
 import {useStore} from '../base/store_context';
+import {getSheetMenu} from '../library/item_menus';
 
 function getSections(store, tab) {
-  const {editor, layout, navigation, organizer} = store;
+  const {editor, layout, navigation} = store;
   const {focusMode, typewriter, composition} = tab.editorState;
   const createItem = (commandId, symbol, isChecked) => ({
     label: COMMANDS[commandId].label,
@@ -19,6 +19,9 @@ function getSections(store, tab) {
     symbol: 'square.on.square',
     onSelect: () => navigation.openScreen('OpenSheets'),
   };
+  const fileItems = getSheetMenu(store, tab.path)
+    .flat()
+    .filter(item => item.label !== COMMANDS.showExport.label);
   return [
     [
       createItem('find', 'magnifyingglass'),
@@ -45,33 +48,18 @@ function getSections(store, tab) {
       createItem('saveVersion', 'square.and.arrow.down'),
       createItem('showExport', 'square.and.arrow.up'),
     ],
-    [
-      {
-        label: 'Rename',
-        symbol: 'pencil',
-        onSelect: () => organizer.promptToRename(tab.path),
-      },
-      {
-        label: 'Move',
-        symbol: 'folder',
-        onSelect: () => organizer.promptToMove(tab.path),
-      },
-      {
-        label: 'Delete',
-        symbol: 'trash',
-        isDestructive: true,
-        onSelect: () => organizer.confirmDelete(tab.path),
-      },
-    ],
+    [{label: 'File', symbol: 'doc', items: fileItems}],
   ];
 }
 
 function MoreButton({tab}) {
   const store = useStore();
   return (
-    <Menu sections={getSections(store, tab)}>
-      <IconButton icon="ellipsis" label="More" />
-    </Menu>
+    <MenuButton
+      icon="ellipsis"
+      label="More"
+      sections={getSections(store, tab)}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import {showCollections} from '../action_sheets/collections_sheet';
 import Icon from '../base/icon';
 import IconButton from '../base/icon_button';
 import Label from '../base/label';
-import Menu from '../base/menu';
+import MenuButton from '../base/menu_button';
 import {useStore} from '../base/store_context';
 import Touchable from '../base/touchable';
 import {getCollectionMenu} from './item_menus';
@@ -34,9 +34,12 @@ const ListButtons = observer(function ListButtons() {
         label="Quick Open"
         onPress={() => navigation.openScreen('QuickOpen')}
       />
-      <Menu sections={[sortItems]} title="Sort by">
-        <IconButton icon="arrow-up-down" label="Sort" />
-      </Menu>
+      <MenuButton
+        icon="arrow-up-down"
+        label="Sort"
+        title="Sort by"
+        sections={[sortItems]}
+      />
     </>
   );
 });
@@ -45,12 +48,11 @@ const CollectionMenuButton = observer(function CollectionMenuButton() {
   const store = useStore();
   const {collection, selectedNode} = store.browser;
   return selectedNode ? (
-    <Menu sections={getCollectionMenu(store, collection.kind, selectedNode)}>
-      <IconButton
-        icon="ellipsis"
-        label={collection.kind === 'tag' ? 'Tag actions' : 'Group actions'}
-      />
-    </Menu>
+    <MenuButton
+      icon="ellipsis"
+      label={collection.kind === 'tag' ? 'Tag actions' : 'Group actions'}
+      sections={getCollectionMenu(store, collection.kind, selectedNode)}
+    />
   ) : null;
 });
 

@@ -39,7 +39,7 @@ function WorkspaceScreen() {
   };
 
   return (
-    <View style={styles.workspace}>
+    <View id="workspace" style={styles.workspace}>
       {isLibraryVisible && layout.hasTreeColumn && (
         <View style={[styles.treeColumn, safeAreaPadding]}>
           <TreeColumn />

@@ -54,11 +54,12 @@ const Tab = types
       };
       self.session = session;
       self.stateStorage = createDebouncer(storeState, STATE_STORAGE_DELAYS);
-      onSnapshot(self, self.stateStorage.scheduleCall);
+      onSnapshot(self.editorState, self.stateStorage.scheduleCall);
     },
 
     markOpened() {
       self.openedAt = Date.now();
+      self.stateStorage.scheduleCall();
     },
   }));
 
