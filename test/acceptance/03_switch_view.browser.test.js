@@ -16,7 +16,7 @@ it('keeps the selected text selected and visible from Raw to Formatted', async (
     await app.page.mouse.wheel(0, 200);
     expect(await word.count()).toBe(1);
   });
-  await word.dblclick();
+  await word.dblclick({position: {x: 40, y: 8}});
 
   await app.tapControl('tab', 'Formatted');
 

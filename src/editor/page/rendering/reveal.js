@@ -3,6 +3,10 @@ import {ViewPlugin} from '@codemirror/view';
 
 const setInputState = StateEffect.define();
 
+// A tap gives the focus, and ends, before `selectionchange` reports its cursor.
+// Revealing the markup at the old cursor meanwhile would put the cursor back there.
+const SELECTION_REPORT_DELAY = 50;
+
 // Selection handles send the page no pointer events. Their drag shows as a
 // series of selections that keep one end.
 function isSelectionDrag(transaction) {
@@ -57,14 +61,22 @@ const inputStatePlugin = ViewPlugin.define(view => {
     queueMicrotask(dispatchInputState);
   }
 
+  function scheduleAfterSelection() {
+    setTimeout(dispatchInputState, SELECTION_REPORT_DELAY);
+  }
+
   function handleMouseEvent(event) {
     isMouseDown =
       event.type === 'mousedown' && event.button === 0 && !event.ctrlKey;
-    scheduleInputState();
+    if (event.type === 'mouseup') {
+      scheduleAfterSelection();
+    } else {
+      scheduleInputState();
+    }
   }
 
   const listeners = [
-    [view.contentDOM, 'focus', scheduleInputState],
+    [view.contentDOM, 'focus', scheduleAfterSelection],
     [view.contentDOM, 'blur', scheduleInputState],
     [view.contentDOM, 'mousedown', handleMouseEvent],
     [view.contentDOM, 'keydown', handleMouseEvent],
