@@ -8,14 +8,14 @@ import {directoryPicker} from './directory_picker';
 import {exportFiles} from './export_files';
 import {imagePicker} from './image_picker';
 import {createLibraryFiles} from './library_files';
-import {sqlite} from './sqlite';
+import {createSqlite} from './sqlite';
 import {toasts} from './toasts';
 
 // The phone's implementation of docs/services.md.
 export function createNativeServices() {
   return {
     libraryFiles: createLibraryFiles(),
-    sqlite,
+    sqlite: createSqlite(),
     directoryPicker,
     imagePicker,
     exportFiles,

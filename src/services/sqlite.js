@@ -20,7 +20,7 @@ function createBatchCommand({sql, parameters}) {
   return parameters?.length ? {query: sql, params: parameters} : {query: sql};
 }
 
-async function openConnection(fileName) {
+function createConnection(fileName, onClose) {
   const database = open({name: fileName});
   // The library's close throws while a statement is queued.
   const runInOrder = pLimit(1);
@@ -39,7 +39,11 @@ async function openConnection(fileName) {
         }
       }),
 
-    close: () => runInOrder(() => database.close()),
+    close: () =>
+      runInOrder(() => {
+        database.close();
+        onClose();
+      }),
   };
 }
 
@@ -53,4 +57,22 @@ async function setDatabaseAside(fileName) {
   }
 }
 
-export const sqlite = {openConnection, setDatabaseAside};
+export function createSqlite() {
+  // The library refuses a second connection. Android mounts the app again in the
+  // same JavaScript runtime when it recreates the activity.
+  const connectionsByFileName = new Map();
+
+  async function openConnection(fileName) {
+    if (!connectionsByFileName.has(fileName)) {
+      connectionsByFileName.set(
+        fileName,
+        createConnection(fileName, () =>
+          connectionsByFileName.delete(fileName),
+        ),
+      );
+    }
+    return connectionsByFileName.get(fileName);
+  }
+
+  return {openConnection, setDatabaseAside};
+}

@@ -11,7 +11,7 @@ function selectNotes() {
 
 beforeEach(async () => {
   phone = installNativeFakes();
-  ({sqlite} = require('../../src/services/sqlite'));
+  sqlite = require('../../src/services/sqlite').createSqlite();
   connection = await sqlite.openConnection('deckle.db');
   await connection.execute('CREATE TABLE notes (body TEXT UNIQUE)');
 });
@@ -28,6 +28,10 @@ it('runs a batch statement whose parameters are an empty array', async () => {
   ]);
 
   expect(await selectNotes()).toEqual([{body: 'one'}]);
+});
+
+it('shares the connection of a database that is already open', async () => {
+  expect(await sqlite.openConnection('deckle.db')).toBe(connection);
 });
 
 it('accepts an empty batch', async () => {
