@@ -6,15 +6,24 @@ import Label from '../base/label';
 import Row from '../base/row';
 import {useStore} from '../base/store_context';
 
+const DIGIT_WIDTH = 12;
+// The longest label is as wide as this many digits.
+const MIN_VALUE_LENGTH = 6;
+const FORM_SHEET_WIDTH = 560;
+const ROW_INSET = 44;
+
 function formatMinutes(minuteCount) {
   const hourCount = Math.floor(minuteCount / 60);
   const minutes = `${minuteCount % 60} min`;
   return hourCount === 0 ? minutes : `${hourCount} h ${minutes}`;
 }
 
-function Statistic({value, label}) {
+function Statistic({value, label, width}) {
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.statistic}>
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.statistic, {width}]}>
       <Label variant="header" style={styles.value}>
         {value}
       </Label>
@@ -25,25 +34,32 @@ function Statistic({value, label}) {
   );
 }
 
+// A novel's numbers, large text or a narrow window take two rows of two.
+function fitsOneRow(values, {isTablet, windowWidth, fontScale}) {
+  const length = Math.max(
+    MIN_VALUE_LENGTH,
+    ...values.map(value => value.length),
+  );
+  const rowWidth = (isTablet ? FORM_SHEET_WIDTH : windowWidth) - ROW_INSET;
+  return values.length * length * DIGIT_WIDTH * fontScale <= rowWidth;
+}
+
 function CountsCard({analysis}) {
-  const {readingMinutes, selectionAnalysis} = useStore().dashboard;
+  const {dashboard, layout} = useStore();
+  const {readingMinutes, selectionAnalysis} = dashboard;
+  const statistics = {
+    Words: formatNumber(analysis.wordCount),
+    Characters: formatNumber(analysis.charCount),
+    Sentences: formatNumber(analysis.sentenceCount),
+    Reading: formatMinutes(readingMinutes),
+  };
+  const width = fitsOneRow(Object.values(statistics), layout) ? '25%' : '50%';
   return (
     <Card style={styles.card}>
       <View style={styles.statistics}>
-        <View style={styles.pair}>
-          <Statistic label="Words" value={formatNumber(analysis.wordCount)} />
-          <Statistic
-            label="Characters"
-            value={formatNumber(analysis.charCount)}
-          />
-        </View>
-        <View style={styles.pair}>
-          <Statistic
-            label="Sentences"
-            value={formatNumber(analysis.sentenceCount)}
-          />
-          <Statistic label="Reading" value={formatMinutes(readingMinutes)} />
-        </View>
+        {Object.entries(statistics).map(([label, value]) => (
+          <Statistic key={label} label={label} value={value} width={width} />
+        ))}
       </View>
       {selectionAnalysis && (
         <Row
@@ -62,11 +78,9 @@ function CountsCard({analysis}) {
 
 const styles = StyleSheet.create({
   card: {marginTop: 8},
-  // Large numbers or large text wrap into two rows of two.
   statistics: {flexDirection: 'row', flexWrap: 'wrap', padding: 6},
-  pair: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap'},
-  statistic: {flexGrow: 1, alignItems: 'center', gap: 2, padding: 6},
-  value: {fontSize: 19, lineHeight: 24, fontWeight: '700'},
+  statistic: {alignItems: 'center', gap: 2, paddingVertical: 6},
+  value: {fontSize: 19, lineHeight: 24, fontWeight: '700', textAlign: 'center'},
 });
 
 export default observer(CountsCard);

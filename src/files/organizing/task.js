@@ -1,8 +1,11 @@
 import {action, makeObservable, observable, when} from 'mobx';
 import pLimit from 'p-limit';
+import {createDebouncer} from '../../utils/debounce';
 import {createTimeSlicer} from '../indexing/time_slicer';
 
 const STEP_CONCURRENCY = 4;
+// A render for each step would take longer than a quick step itself.
+const PROGRESS_DELAYS = {delay: 100, maxDelay: 100};
 
 export class TaskCancelled extends Error {
   name = 'TaskCancelled';
@@ -48,13 +51,20 @@ export class Task {
   // Runs `runStep(item)` on each item, and starts none after a cancellation.
   async runSteps(items, runStep) {
     const yieldIfDue = createTimeSlicer();
+    let completedCount = 0;
+    const progress = createDebouncer(
+      () => this.setProgress(completedCount, items.length),
+      PROGRESS_DELAYS,
+    );
     this.setProgress(0, items.length);
     await pLimit(STEP_CONCURRENCY).map(items, async item => {
       await yieldIfDue();
       if (!this.isCancelled) {
         await runStep(item);
-        this.setProgress(this.completedCount + 1, items.length);
+        completedCount++;
+        progress.scheduleCall();
       }
     });
+    progress.flushCall();
   }
 }
