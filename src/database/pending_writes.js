@@ -5,16 +5,48 @@ import {createPruneStatement} from './versions';
 
 const SHEET_CONDITION = 'library_id = ?1 AND sheet_path = ?2';
 
+// Turns the sheet's written row, if it has one, into an interval version.
+function createArchiveStatements(libraryId, sheetPath) {
+  const parameters = [libraryId, sheetPath];
+  return [
+    {
+      sql: `INSERT INTO versions (library_id, sheet_path, created_at, reason, text)
+        SELECT library_id, sheet_path, edited_at, 'interval', text
+        FROM pending_writes
+        WHERE ${SHEET_CONDITION} AND is_written = 1 AND NOT EXISTS (
+          SELECT 1 FROM versions
+          WHERE ${SHEET_CONDITION} AND versions.text = pending_writes.text)`,
+      parameters,
+    },
+    createPruneStatement(libraryId, sheetPath),
+    {
+      sql: `DELETE FROM pending_writes WHERE ${SHEET_CONDITION} AND is_written = 1`,
+      parameters,
+    },
+  ];
+}
+
+// A session's first row may replace one that an earlier session left unarchived.
 export function savePendingWrite(
   {database, libraryId},
-  {sheetPath, baseHash, isWritten, editedAt, text},
+  {sheetPath, baseHash, isWritten, editedAt, text, isFirstRow},
 ) {
-  return database.execute(
-    `INSERT OR REPLACE INTO pending_writes
-       (library_id, sheet_path, base_hash, is_written, edited_at, text)
-     VALUES (?, ?, ?, ?, ?, ?)`,
-    [libraryId, sheetPath, baseHash, Number(isWritten), editedAt, text],
-  );
+  return database.executeBatch([
+    ...(isFirstRow ? createArchiveStatements(libraryId, sheetPath) : []),
+    {
+      sql: `INSERT OR REPLACE INTO pending_writes
+          (library_id, sheet_path, base_hash, is_written, edited_at, text)
+        VALUES (?, ?, ?, ?, ?, ?)`,
+      parameters: [
+        libraryId,
+        sheetPath,
+        baseHash,
+        Number(isWritten),
+        editedAt,
+        text,
+      ],
+    },
+  ]);
 }
 
 export async function findUnwrittenText({database, libraryId}, sheetPath) {
@@ -34,23 +66,6 @@ export async function listPendingPaths({database, libraryId}, {isWritten}) {
   return rows.map(row => row.sheet_path);
 }
 
-// Turns the sheet's written row, if it has one, into an interval version.
 export function archiveWrittenText({database, libraryId}, sheetPath) {
-  const parameters = [libraryId, sheetPath];
-  return database.executeBatch([
-    {
-      sql: `INSERT INTO versions (library_id, sheet_path, created_at, reason, text)
-        SELECT library_id, sheet_path, edited_at, 'interval', text
-        FROM pending_writes
-        WHERE ${SHEET_CONDITION} AND is_written = 1 AND NOT EXISTS (
-          SELECT 1 FROM versions
-          WHERE ${SHEET_CONDITION} AND versions.text = pending_writes.text)`,
-      parameters,
-    },
-    createPruneStatement(libraryId, sheetPath),
-    {
-      sql: `DELETE FROM pending_writes WHERE ${SHEET_CONDITION} AND is_written = 1`,
-      parameters,
-    },
-  ]);
+  return database.executeBatch(createArchiveStatements(libraryId, sheetPath));
 }

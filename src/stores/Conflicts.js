@@ -1,5 +1,6 @@
 import {comparer, reaction} from 'mobx';
 import {flow, getEnv} from 'mobx-state-tree';
+import {getSheetStack, SheetManager} from 'react-native-actions-sheet';
 import {FileExists} from '../files/errors';
 import {
   parseConflictCopyPath,
@@ -117,7 +118,7 @@ const Conflicts = LibraryScoped.named('Conflicts')
           ),
           reaction(
             () => self.tabToOffer,
-            tab => tab && self.openResolver(tab),
+            tab => tab && self.offerResolver(tab),
           ),
           reaction(getResolverInputs, self.updateResolver, {equals}),
         ].forEach(self.addScopeDisposer);
@@ -126,6 +127,14 @@ const Conflicts = LibraryScoped.named('Conflicts')
       clearOfferedTab() {
         self.offeredTab = null;
       },
+
+      // iOS cannot present a modal screen while an action sheet is up.
+      offerResolver: flow(function* (tab) {
+        yield Promise.all(getSheetStack().map(({id}) => SheetManager.hide(id)));
+        if (self.tabToOffer === tab) {
+          self.openResolver(tab);
+        }
+      }),
 
       openResolver(tab) {
         self.offeredTab = tab;

@@ -40,7 +40,7 @@ function DeletedSheetList() {
       ListHeaderComponent={
         <View style={styles.header}>
           <Label variant="caption" color="secondaryText" style={styles.note}>
-            Sheets stay here for {RETENTION_DAY_COUNT} days.
+            Kept for {RETENTION_DAY_COUNT} days
           </Label>
           <TextButton
             label="Remove All"

@@ -16,7 +16,7 @@ const VIEW_OPTIONS = [
   {value: 'preview', label: 'Preview'},
   {value: 'changes', label: 'Changes since'},
 ];
-const RESTORED_MESSAGE = 'This version is restored';
+const RESTORED_MESSAGE = 'Version restored';
 
 function RestoreNotice() {
   const styles = useStyles();

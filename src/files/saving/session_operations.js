@@ -116,6 +116,7 @@ export function recreateFile(session) {
     const {libraryFiles, path} = session;
     await createDirectories(libraryFiles, getParentPath(path));
     const {text, format} = session.takeSnapshot();
+    await session.recordText();
     session.adoptFile(
       await createSheetFile(libraryFiles, {path, text, format}),
     );

@@ -168,6 +168,9 @@ export class SheetSession {
     if (sheetFile.bytes === this.baseFile?.bytes) {
       this.baseFile = sheetFile;
     } else if (this.canAdoptFile(sheetFile)) {
+      // Adopting may leave the buffer clean, and the journal skips a clean one
+      // that it has never seen dirty.
+      this.recordText();
       this.adoptFile(sheetFile);
     } else if (!(await this.reloadFile(sheetFile))) {
       this.setFileStatus('conflict', {conflictFile: sheetFile});

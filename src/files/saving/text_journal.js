@@ -59,6 +59,7 @@ export class TextJournal {
         isWritten,
         editedAt: buffer.editedAt,
         text: buffer.getText(),
+        isFirstRow: this.storedRevision === null,
       });
       this.storedRevision = revision;
     } catch (error) {

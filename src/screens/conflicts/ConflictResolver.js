@@ -13,7 +13,7 @@ import {MAX_BAR_FONT_SCALE} from '../../theme/metrics';
 import {getSheetName} from '../../utils/paths';
 
 // In a shorter window the introduction would leave no room for the texts.
-const MIN_INTRODUCTION_WINDOW_HEIGHT = 560;
+const MIN_INTRODUCTION_WINDOW_HEIGHT = 600;
 const MIN_WIDE_WINDOW_WIDTH = 600;
 
 const TAB_INTRODUCTION = {
@@ -45,7 +45,7 @@ function ConflictResolverScreen() {
         {hasIntroduction ? (
           <View style={styles.introduction}>
             <View style={styles.titleRow}>
-              <Icon name="git-compare-arrows" size={24} />
+              {isWide && <Icon name="git-compare-arrows" size={24} />}
               <Label role="heading" variant="headline" style={styles.title}>
                 {title}
               </Label>

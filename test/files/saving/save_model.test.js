@@ -18,7 +18,8 @@ const COMMAND_WEIGHTS = {
   poll: 4,
   choose: 6,
   writeExternally: 5,
-  deleteExternally: 1,
+  writeSameTextExternally: 1,
+  deleteExternally: 2,
   renameExternally: 1,
   rename: 2,
   restore: 1,
@@ -37,6 +38,32 @@ const schedule = fc.array(fc.tuple(fc.noBias(commandName), fc.nat(14)), {
   maxLength: 80,
   size: 'max',
 });
+
+// Schedules that are too rare for the default count to generate.
+const RARE_SCHEDULES = [
+  // Typing starts before a launch has archived the previous launch's text.
+  [
+    ['type', 0],
+    ['advanceTime', 1],
+    ['finishSteps', 0],
+    ['writeExternally', 0],
+    ['restart', 0],
+    ['releaseSteps', 5],
+    ['type', 0],
+    ['advanceTime', 1],
+  ],
+  // Save Again writes text whose autosave is not yet due.
+  [
+    ['poll', 0],
+    ['renameExternally', 0],
+    ['releaseSteps', 1],
+    ['type', 0],
+    ['choose', 0],
+    ['finishSteps', 0],
+    ['advanceTime', 1],
+    ['writeExternally', 0],
+  ],
+];
 
 const sqlite = createMemorySqlite();
 
@@ -61,7 +88,12 @@ it.each([
           isSettled: true,
         });
       }),
-      {seed: 20270111, numRuns: SCHEDULE_COUNT, includeErrorInReport: true},
+      {
+        seed: 20270111,
+        numRuns: SCHEDULE_COUNT + RARE_SCHEDULES.length,
+        examples: RARE_SCHEDULES.map(commands => [commands]),
+        includeErrorInReport: true,
+      },
     );
   },
   TIMEOUT_MS,

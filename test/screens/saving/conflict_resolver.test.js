@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {expectWarnings} from '../../support/console_output';
 import {renderWithSheet} from '../../support/failures';
-import {advanceTime, pressButton} from '../../support/interactions';
+import {
+  advanceTime,
+  pressButton,
+  TABLET_WINDOW,
+} from '../../support/interactions';
+import {openCollections} from '../../support/library_pane';
 
 function queryResolver() {
   return screen.queryByRole('button', {name: 'Keep Both'});
@@ -169,6 +174,22 @@ describe('opening and leaving', () => {
     expect(queryResolver()).toBeNull();
     await pressButton('Close');
     expect(queryResolver()).toBeOnTheScreen();
+  });
+
+  it('closes an action sheet before it opens', async () => {
+    const app = await renderWithSheet({windowSize: TABLET_WINDOW});
+    app.delayMethod('readFile', 3000);
+    app.libraryFiles.setFile('Plan.md', 'two');
+    await app.typeText('!');
+    await openCollections();
+    expect(screen.getByText('Done')).toBeOnTheScreen();
+
+    await advanceTime(5000);
+
+    expect(queryResolver()).toBeOnTheScreen();
+    expect(
+      screen.queryByText('Done', {includeHiddenElements: true}),
+    ).toBeNull();
   });
 
   it('closes by itself when the other change is taken back', async () => {

@@ -126,6 +126,22 @@ describe('a missing file', () => {
     expect(app.getFileText('Novel/Plan.md')).toBe('a\r\nb\r\nc\nd!');
   });
 
+  it('keeps text that Save Again wrote before its autosave, once overwritten', async () => {
+    const app = await renderWithSheet();
+    app.libraryFiles.removeItem('Plan.md');
+    await advanceTime(5000);
+    await app.typeText('!');
+    await pressButton('Save Again');
+
+    app.libraryFiles.setFile('Plan.md', 'two');
+    await advanceTime(5000);
+
+    expect(await app.listVersions()).toContainEqual({
+      reason: 'interval',
+      text: 'one!',
+    });
+  });
+
   it('is saved as a copy when another sheet has taken its name', async () => {
     const app = await renderMissingSheet();
     app.libraryFiles.setFile('Novel/Plan.markdown', 'other');

@@ -117,6 +117,10 @@ export async function runSchedule({createStorage, database, commands}) {
       externalMark = createMark('x');
       files.setFile(path, keptText + externalMark);
     },
+    writeSameTextExternally() {
+      externalMark = null;
+      files.setFile(app.getPath(), app.getEditor()?.readText() ?? '');
+    },
     deleteExternally() {
       externalMark = null;
       files.removeItem(app.getPath());
