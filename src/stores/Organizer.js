@@ -90,8 +90,8 @@ const Organizer = LibraryScoped.named('Organizer')
       },
 
       // Resolves to the result of `runWork(task)`, showing progress meanwhile.
-      runTask: flow(function* (title, runWork) {
-        const task = new Task(title);
+      runTask: flow(function* (title, runWork, taskOptions) {
+        const task = new Task(title, taskOptions);
         const timer = setTimeout(
           () => task.isCancelled || self.showProgress(task),
           PROGRESS_DELAY_MS,

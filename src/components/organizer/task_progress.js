@@ -11,7 +11,7 @@ import {createStylesHook} from '../base/theme_context';
 
 function getProgressLabel({completedCount, totalCount}) {
   return totalCount === null
-    ? 'Looking through your files…'
+    ? 'This can take a moment…'
     : `${formatNumber(completedCount)} of ${formatCount(totalCount, 'sheet')}`;
 }
 
@@ -46,12 +46,14 @@ function TaskProgress({task}) {
       <Label variant="excerpt" color="secondaryText">
         {getProgressLabel(task)}
       </Label>
-      <Button
-        label="Cancel"
-        variant="secondary"
-        onPress={() => navigation.goBack()}
-        style={styles.button}
-      />
+      {task.hasCancelButton && (
+        <Button
+          label="Cancel"
+          variant="secondary"
+          onPress={() => navigation.goBack()}
+          style={styles.button}
+        />
+      )}
     </Overlay>
   );
 }

@@ -18,8 +18,9 @@ export class Task {
   totalCount = null;
   isCancelled = false;
 
-  constructor(title) {
+  constructor(title, {hasCancelButton = true} = {}) {
     this.title = title;
+    this.hasCancelButton = hasCancelButton;
     makeObservable(this, {
       completedCount: observable,
       totalCount: observable,

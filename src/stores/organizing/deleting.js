@@ -110,11 +110,13 @@ export async function confirmAndDelete(root, path) {
   ) {
     return;
   }
-  await deleteItem(organizer.fileContext, {
-    path,
-    sheets,
-    keepSheets: root.deletedSheets.keepDeletedSheets,
-  });
+  const keepSheets = root.deletedSheets.keepDeletedSheets;
+  // The system deletes a directory in one call, which cannot be stopped.
+  await organizer.runTask(
+    `Deleting “${name}”`,
+    () => deleteItem(organizer.fileContext, {path, sheets, keepSheets}),
+    {hasCancelButton: false},
+  );
   await Promise.all([
     ...tabs.listTabsWithin(path).map(tab => tabs.closeTab(tab)),
     catalog.recordRemoval(path),

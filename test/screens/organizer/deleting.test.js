@@ -201,6 +201,27 @@ describe('deleting a group', () => {
     );
   });
 
+  it('removes an empty group from the Library', async () => {
+    const app = await askToDeleteGroup({
+      files: {'a/.DS_Store': '', 'B.md': ''},
+    });
+    expect(app.dialogs.getOpenDialog().message).toBe('This group is empty.');
+
+    await app.answerDialog('Delete');
+
+    expect(screen.queryByRole('button', {name: 'a'})).toBeNull();
+  });
+
+  it('shows that a slow deletion is under way', async () => {
+    const app = await askToDeleteGroup();
+    delayFileCalls(app, 'deleteItem', 2000);
+
+    await app.answerDialog('Delete');
+    await advanceTime(500);
+
+    expect(screen.getByText('Deleting “a”')).toBeOnTheScreen();
+  });
+
   it('deletes nothing when cancelled while keeping copies', async () => {
     const app = await askToDeleteGroup();
     delayFileCalls(app, 'readFile', 2000);
