@@ -32,7 +32,8 @@ export default function DeadlineCard({deadline, onChange}) {
     <Card>
       <Row title="Deadline">
         <Switch
-          aria-label="Deadline"
+          accessible
+          accessibilityLabel="Deadline"
           value={deadline !== null}
           onValueChange={toggleDeadline}
           {...getSwitchColors(theme.colors, deadline !== null)}
