@@ -52,6 +52,16 @@ const RARE_SCHEDULES = [
     ['type', 0],
     ['advanceTime', 1],
   ],
+  // An external write lands between a save's read and its replaceFile.
+  [
+    ['type', 0],
+    ['advanceTime', 1],
+    ['releaseSteps', 0],
+    ['releaseSteps', 0],
+    ['releaseSteps', 0],
+    ['writeExternally', 0],
+    ['finishSteps', 0],
+  ],
   // Save Again writes text whose autosave is not yet due.
   [
     ['poll', 0],
