@@ -23,8 +23,6 @@ import {renameTag} from './organizing/tag_renaming';
 
 // Quick work finishes without a flash of the progress dialog.
 const PROGRESS_DELAY_MS = 400;
-// Opened without a path, this route shows the progress of `task`.
-const PROGRESS_SCREEN_NAME = 'Move';
 
 // Creates, renames, moves and deletes sheets, groups and tags.
 const Organizer = LibraryScoped.named('Organizer')
@@ -82,11 +80,7 @@ const Organizer = LibraryScoped.named('Organizer')
 
       showProgress(task) {
         self.task = task;
-        root.editor.blurEditor();
-        // A form sheet's presentation is an overlay, on phones too.
-        root.navigation.containerRef.navigate(PROGRESS_SCREEN_NAME, {
-          isFormSheet: true,
-        });
+        root.navigation.openScreen('Progress');
       },
 
       // Resolves to the result of `runWork(task)`, showing progress meanwhile.
@@ -103,7 +97,7 @@ const Organizer = LibraryScoped.named('Organizer')
           clearTimeout(timer);
           self.runningTasks.delete(task);
           if (self.task === task) {
-            root.navigation.closeScreen(PROGRESS_SCREEN_NAME);
+            root.navigation.closeScreen('Progress');
           }
         }
       }),

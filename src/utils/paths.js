@@ -1,5 +1,8 @@
 // Paths are relative to the library root, which is '', and separated by '/'.
 
+// Where the images of a directory's sheets are kept.
+export const ASSETS_DIRECTORY_NAME = 'assets';
+
 const SHEET_EXTENSION_PATTERN = /\.(md|markdown)$/i;
 
 export function joinPath(directoryPath, name) {

@@ -1,4 +1,5 @@
 import {
+  ASSETS_DIRECTORY_NAME,
   getExtension,
   getFileName,
   getParentPath,
@@ -6,7 +7,6 @@ import {
 } from '../../utils/paths';
 import {createDirectories, createNumberedFile} from '../file_names';
 
-const ASSETS_DIRECTORY_NAME = 'assets';
 const MAX_BASE_NAME_LENGTH = 50;
 
 // Refused by some file system that a synced library may reach.

@@ -1,4 +1,5 @@
 import {
+  ASSETS_DIRECTORY_NAME,
   getComparisonKey,
   getFileName,
   getParentPath,
@@ -6,8 +7,6 @@ import {
   joinPath,
 } from '../../utils/paths';
 import {sortByName} from './name_order';
-
-const ASSETS_DIRECTORY_NAME = 'assets';
 
 // `nodes` and all their descendants, each parent before its children.
 export function flattenTree(nodes, isExpanded = () => true) {

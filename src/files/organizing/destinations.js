@@ -2,6 +2,7 @@
 // show, or null.
 import {MAX_DIRECTORY_DEPTH} from '../../utils/limits';
 import {
+  ASSETS_DIRECTORY_NAME,
   getComparisonKey,
   getFileName,
   getMovedPath,
@@ -12,7 +13,6 @@ import {
 import {FileExists} from '../errors';
 import {getNameProblem} from '../file_names';
 import {assertSheetNameIsFree} from '../sheet_files';
-import {ASSETS_DIRECTORY_NAME} from './image_copies';
 
 export const SHEET_EXISTS_MESSAGE = 'A sheet with this name exists';
 export const GROUP_EXISTS_MESSAGE = 'A group with this name exists';

@@ -3,6 +3,7 @@ import {findImageSources} from '../../markdown/rewrites';
 import {areBytesEqual} from '../../utils/bytes';
 import {MAX_IMAGE_SIZE} from '../../utils/limits';
 import {
+  ASSETS_DIRECTORY_NAME,
   getExtension,
   getFileName,
   getParentPath,
@@ -10,8 +11,6 @@ import {
 } from '../../utils/paths';
 import {FileNotFound, FileTooLarge} from '../errors';
 import {importImage} from '../images/import_image';
-
-export const ASSETS_DIRECTORY_NAME = 'assets';
 
 function getAssetsPath(sheetPath) {
   return joinPath(getParentPath(sheetPath), ASSETS_DIRECTORY_NAME);

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {observer} from 'mobx-react';
+import {Platform} from 'react-native';
 import {useStore} from '../../components/base/store_context';
 import ConflictResolverScreen from '../conflicts/ConflictResolver';
 import DashboardScreen from '../dashboard/Dashboard';
@@ -7,6 +8,7 @@ import DeletedSheetScreen from '../deleted_sheets/DeletedSheet';
 import ExportScreen from '../export/Export';
 import GoalEditorScreen from '../goals/GoalEditor';
 import MoveScreen from '../organizer/Move';
+import ProgressScreen from '../organizer/Progress';
 import PromptScreen from '../prompt/Prompt';
 import QuickOpenScreen from '../search/QuickOpen';
 import SettingsScreen from '../settings/Settings';
@@ -24,9 +26,15 @@ const OVERLAY_OPTIONS = {
   contentStyle: {backgroundColor: 'transparent'},
 };
 
+// Outside iOS a plain modal would detach the workspace, with its web view and lists.
+const PHONE_MODAL_OPTIONS =
+  Platform.OS === 'ios'
+    ? {presentation: 'modal'}
+    : {presentation: 'transparentModal', animation: 'slide_from_bottom'};
+
 // ModalScreen draws the tablet's form sheet, because Android has none.
 function getModalOptions({route}) {
-  return route.params.isFormSheet ? OVERLAY_OPTIONS : {presentation: 'modal'};
+  return route.params.isFormSheet ? OVERLAY_OPTIONS : PHONE_MODAL_OPTIONS;
 }
 
 function RootStack() {
@@ -52,6 +60,7 @@ function RootStack() {
             <Stack.Screen name="Versions" component={VersionsScreen} />
           </Stack.Group>
           <Stack.Group screenOptions={OVERLAY_OPTIONS}>
+            <Stack.Screen name="Progress" component={ProgressScreen} />
             <Stack.Screen name="Prompt" component={PromptScreen} />
             <Stack.Screen name="QuickOpen" component={QuickOpenScreen} />
           </Stack.Group>

@@ -84,7 +84,13 @@ const useStyles = createStylesHook(colors => {
     editor: {backgroundColor: colors.background},
     fill: {flex: 1},
     stacked: {position: 'absolute', inset: 0},
-    hidden: {display: 'none'},
+    // Off screen and not collapsed, so that its list keeps its size and position.
+    hidden: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      left: -LIBRARY_PANE_WIDTH,
+    },
   };
 });
 

@@ -71,6 +71,23 @@ it('keeps undo after a visit to the Library and another sheet', async () => {
   await expectFileText(app, 'One.md', 'one');
 });
 
+it('never undoes an edit of one sheet in another', async () => {
+  const app = await openApp({
+    files: {'One.md': 'one', 'Two.md': 'two'},
+    viewport: TABLET_VIEWPORT,
+  });
+  await app.openSheet('One');
+  await typeAtEnd(app, '!');
+  await app.openSheet('Two');
+  await app.editorFrame.getByText('two').waitFor();
+
+  await app.sheetText.press('Control+z');
+  await typeAtEnd(app, '?');
+
+  await expectFileText(app, 'Two.md', 'two?');
+  await expectFileText(app, 'One.md', 'one!');
+});
+
 it('keeps undo when the window changes from tablet to phone layout', async () => {
   const app = await openApp({
     files: {'One.md': 'one'},

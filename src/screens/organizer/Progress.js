@@ -1,13 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {View} from 'react-native';
 import {formatCount, formatNumber} from '../../utils/formatting';
-import {useAnnouncement} from '../base/announcement';
-import Button from '../base/button';
-import Label from '../base/label';
-import Overlay from '../base/overlay';
-import {createStylesHook} from '../base/theme_context';
+import {useAnnouncement} from '../../components/base/announcement';
+import Button from '../../components/base/button';
+import Label from '../../components/base/label';
+import Overlay from '../../components/base/overlay';
+import {useStore} from '../../components/base/store_context';
+import {createStylesHook} from '../../components/base/theme_context';
 
 function getProgressLabel({completedCount, totalCount}) {
   return totalCount === null
@@ -16,9 +16,9 @@ function getProgressLabel({completedCount, totalCount}) {
 }
 
 // Closing the dialog in any way cancels a task that is still running.
-function TaskProgress({task}) {
+function ProgressScreen({navigation}) {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const {task} = useStore().organizer;
   const percent = Math.floor(
     (100 * task.completedCount) / (task.totalCount || 1),
   );
@@ -70,4 +70,4 @@ const useStyles = createStylesHook(colors => ({
   button: {minHeight: 46, marginTop: 4},
 }));
 
-export default observer(TaskProgress);
+export default observer(ProgressScreen);
