@@ -68,10 +68,10 @@ const inputStatePlugin = ViewPlugin.define(view => {
   function handleMouseEvent(event) {
     isMouseDown =
       event.type === 'mousedown' && event.button === 0 && !event.ctrlKey;
-    if (event.type === 'mouseup') {
-      scheduleAfterSelection();
-    } else {
+    if (isMouseDown) {
       scheduleInputState();
+    } else {
+      scheduleAfterSelection();
     }
   }
 
