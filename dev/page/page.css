@@ -48,6 +48,11 @@ iframe {
   outline: none;
 }
 
+/* react-native-web's switch has a teal thumb when on; a phone's is white. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
 #root.build-error {
   overflow: auto;
   padding: 24px;

@@ -84,7 +84,7 @@ function createAppDriver(preview, device) {
 
     // Leaves the Goal editor open, with the goal entered and not yet saved.
     async enterGoal({target, mode = 'At least', deadline}) {
-      await app.tapButton('Dashboard');
+      await app.selectMenuItem('More', 'Dashboard');
       await app.tapButton('Set a Goal');
       await app.fillField('Target', String(target));
       await app.tapControl('tab', mode);

@@ -100,7 +100,7 @@ module.exports = [
     async runSteps(app) {
       await openVersions(app);
       await app.tapButton('Restore This Version');
-      await app.waitForText('This version is restored');
+      await app.waitForText('Version restored');
     },
   },
   {

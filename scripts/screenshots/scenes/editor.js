@@ -93,9 +93,8 @@ module.exports = [
       .getByRole('button')
       .tap();
   }),
-  createEditorScene('editor_table_and_tasks', app =>
-    scrollToText(app, 'The road'),
-  ),
+  createEditorScene('editor_tasks', app => scrollToText(app, 'To check')),
+  createEditorScene('editor_table', app => scrollToText(app, 'The road')),
   createEditorScene('editor_focus', async app => {
     await app.focusText();
     await app.selectMenuItem('More', 'Focus on Sentence');
