@@ -2,6 +2,7 @@ import {StateEffect} from '@codemirror/state';
 import {Decoration, ViewPlugin} from '@codemirror/view';
 import {getReparsedRange} from '../language/reparsed_range';
 import {foldField} from './folding/fold_state';
+import {isPlainTyping} from './plain_typing';
 
 // Rebuilds the viewport's decorations after a change outside the state.
 export const refreshDecorations = StateEffect.define();
@@ -81,6 +82,9 @@ class ViewportDecorations {
       (this.isStale && !this.view.composing)
     ) {
       this.renderViewport();
+      return;
+    }
+    if (isPlainTyping(update, this.decorations)) {
       return;
     }
     const invalidRanges = this.renderer.getInvalidRanges?.(update) ?? [];
