@@ -2,7 +2,8 @@ import {getCommandState} from './commands/command_state';
 import {getFoldedHeadingOffsets} from './rendering';
 
 const EDITOR_STATE_INTERVAL = 300;
-const COMMAND_STATE_INTERVAL = 80;
+// Each report parses the cursor's paragraph, so it must not follow every key.
+const COMMAND_STATE_INTERVAL = 250;
 
 // Returns {scheduleReport, flushReport} for one message type. A report is
 // sent when `getPayload` returns a payload that differs from the last one.

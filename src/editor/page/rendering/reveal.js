@@ -66,11 +66,12 @@ const inputStatePlugin = ViewPlugin.define(view => {
   }
 
   function handleMouseEvent(event) {
+    const wasMouseDown = isMouseDown;
     isMouseDown =
       event.type === 'mousedown' && event.button === 0 && !event.ctrlKey;
     if (isMouseDown) {
       scheduleInputState();
-    } else {
+    } else if (wasMouseDown) {
       scheduleAfterSelection();
     }
   }
