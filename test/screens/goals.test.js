@@ -23,13 +23,7 @@ async function setGoalWithDeadline() {
   jest.setSystemTime(new Date(2027, 0, 12, 9));
   await pressButton('Set a Goal');
   await enterText('Target', '104');
-  await performAction(() =>
-    fireEvent(
-      screen.getByRole('switch', {name: 'Deadline'}),
-      'valueChange',
-      true,
-    ),
-  );
+  await pressControl('switch', 'Deadline');
   await performAction(() =>
     fireEvent(screen.getByLabelText('Date'), 'change', new Date(2027, 0, 15)),
   );

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {CARD_RADIUS} from '../../theme/metrics';
 import {useAnnouncement} from './announcement';
 import Icon from './icon';
@@ -48,6 +48,18 @@ export default function Banner({
   );
 }
 
+// A Banner beside content that needs its room: past 45% of the height, it scrolls.
+export function ScrollingBanner({style, ...bannerProps}) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, style]}>
+      <Banner {...bannerProps} />
+    </ScrollView>
+  );
+}
+
 const useStyles = createStylesHook(colors => ({
   banner: {
     flexDirection: 'row',
@@ -56,12 +68,13 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.selectedCard,
   },
+  scroller: {flexGrow: 0, maxHeight: '45%', borderRadius: CARD_RADIUS},
   content: {flex: 1, gap: 2},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 24,
-    marginBottom: -12,
+    marginBottom: -10,
   },
-  action: {justifyContent: 'center'},
+  action: {justifyContent: 'center', paddingVertical: 8},
 }));

@@ -9,6 +9,7 @@ const CONTENT_COLORS = {
   primary: 'onAccent',
   secondary: 'text',
   plain: 'accent',
+  destructive: 'danger',
 };
 
 export default function Button({
@@ -52,5 +53,6 @@ const useStyles = createStylesHook(colors => ({
   },
   primary: {backgroundColor: colors.accent},
   secondary: {backgroundColor: colors.field},
+  destructive: {backgroundColor: colors.field},
   label: {flexShrink: 1, textAlign: 'center'},
 }));

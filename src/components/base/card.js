@@ -3,6 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {CARD_RADIUS} from '../../theme/metrics';
 import {createStylesHook} from './theme_context';
 
+export function Separator() {
+  return <View style={useStyles().separator} />;
+}
+
 // A flat rounded surface, with a separator between each two children.
 export default function Card({children, style}) {
   const styles = useStyles();
@@ -11,10 +15,7 @@ export default function Card({children, style}) {
       {Children.toArray(children).flatMap((child, index) =>
         index === 0
           ? [child]
-          : [
-              <View key={`separator:${child.key}`} style={styles.separator} />,
-              child,
-            ],
+          : [<Separator key={`separator:${child.key}`} />, child],
       )}
     </View>
   );

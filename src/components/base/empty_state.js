@@ -1,18 +1,25 @@
 import {ScrollView, View} from 'react-native';
 import Icon from './icon';
 import Label from './label';
+import {useIsWindowShort} from './short_window';
 import {createStylesHook} from './theme_context';
 
 // Fills its parent with an empty or error state. `children` are its buttons.
 export default function EmptyState({icon, title, message, children}) {
   const styles = useStyles();
+  const isWindowShort = useIsWindowShort();
   return (
     <ScrollView
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[
+        styles.container,
+        isWindowShort && styles.compact,
+      ]}
       keyboardShouldPersistTaps="handled">
-      <View style={styles.badge}>
-        <Icon name={icon} size={38} />
-      </View>
+      {!isWindowShort && (
+        <View style={styles.badge}>
+          <Icon name={icon} size={38} />
+        </View>
+      )}
       <Label role="heading" variant="headline" style={styles.text}>
         {title}
       </Label>
@@ -33,6 +40,7 @@ const useStyles = createStylesHook(colors => ({
     padding: 32,
     paddingBottom: 72,
   },
+  compact: {paddingTop: 16, paddingBottom: 32},
   badge: {
     width: 84,
     height: 84,
@@ -43,5 +51,5 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.selectedCard,
   },
   text: {maxWidth: 320, textAlign: 'center'},
-  buttons: {minWidth: 212, gap: 4, marginTop: 16},
+  buttons: {minWidth: 212, gap: 8, marginTop: 16},
 }));

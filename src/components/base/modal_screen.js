@@ -8,6 +8,7 @@ import {createStylesHook} from './theme_context';
 
 // The frame of a modal screen: the system's modal on a phone, and a form sheet on
 // a tablet. With a title or buttons it has a header. `label` names one without.
+// Its content reaches under the home bar: end it with HomeBarSpacer or ModalFooter.
 export default function ModalScreen({
   title,
   label = title,

@@ -19,6 +19,7 @@ export default function Overlay({
   return (
     <View style={[styles.scrim, {paddingTop: insets.top}]}>
       <KeyboardSafeView
+        hasBottomInset
         style={[styles.container, isTopAligned && styles.topAligned]}>
         <Pressable
           aria-hidden

@@ -21,7 +21,7 @@ export default function ProgressRing({
   };
   return (
     <Svg width={size} height={size} aria-hidden>
-      <Circle {...circleProps} stroke={colors.field} />
+      <Circle {...circleProps} stroke={colors.border} />
       {ratio > 0 && (
         <Circle
           {...circleProps}

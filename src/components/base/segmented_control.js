@@ -7,11 +7,13 @@ import Touchable from './touchable';
 
 // `options` is [{value, label, icon}]; an option with an icon shows only that.
 // The track is drawn shorter than the segments, which stay thumb-sized.
+// `hasEqualSegments` is for a control that is as wide as its parent.
 export default function SegmentedControl({
   label,
   options,
   value,
   onChange,
+  hasEqualSegments = false,
   style,
 }) {
   const styles = useStyles();
@@ -27,7 +29,7 @@ export default function SegmentedControl({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}>
+            style={[styles.segment, hasEqualSegments && styles.equalSegment]}>
             {isSelected && <View style={styles.thumb} />}
             <View>
               {option.icon ? (
@@ -64,6 +66,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     paddingHorizontal: 12,
   },
+  equalSegment: {flexBasis: 0, paddingHorizontal: 4},
   thumb: {
     position: 'absolute',
     inset: 0,

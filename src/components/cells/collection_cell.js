@@ -60,6 +60,7 @@ export default function CollectionCell({
           label={`${isExpanded ? 'Collapse' : 'Expand'} ${label}`}
           size={16}
           color="secondaryText"
+          aria-expanded={isExpanded}
           onPress={onToggle}
         />
       )}

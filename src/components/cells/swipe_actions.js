@@ -1,19 +1,23 @@
+import {observer} from 'mobx-react';
 import {useEffect, useRef, useState} from 'react';
 import {Animated, View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import IconButton from '../base/icon_button';
+import {useStore} from '../base/store_context';
 import {createStylesHook} from '../base/theme_context';
+
+// A spring with these rest thresholds ends in its first frame.
+const INSTANT_SPRING = {
+  restDisplacementThreshold: 1e6,
+  restSpeedThreshold: 1e6,
+};
 
 // Reveals a round button on either side of `renderContent(isSwiped)`. `leading` and
 // `trailing` are {icon, label, onPress}. `itemKey` changes when a list recycles
 // the cell.
-export default function SwipeActions({
-  itemKey,
-  leading,
-  trailing,
-  renderContent,
-}) {
+function SwipeActions({itemKey, leading, trailing, renderContent}) {
   const styles = useStyles();
+  const {isMotionReduced} = useStore().layout;
   const swipeableRef = useRef(null);
   const [swipedKey, setSwipedKey] = useState(null);
   const isSwiped = swipedKey === itemKey;
@@ -35,7 +39,11 @@ export default function SwipeActions({
     return (
       <View style={styles.frame}>
         {isSwiped && (
-          <Animated.View style={{opacity: ratio, transform: [{scale: ratio}]}}>
+          <Animated.View
+            style={{
+              opacity: ratio,
+              transform: [{scale: isMotionReduced ? 1 : ratio}],
+            }}>
             <IconButton
               icon={icon}
               label={label}
@@ -56,6 +64,7 @@ export default function SwipeActions({
     <Swipeable
       ref={swipeableRef}
       overshootFriction={8}
+      animationOptions={isMotionReduced ? INSTANT_SPRING : undefined}
       containerStyle={styles.container}
       onSwipeableOpenStartDrag={() => setSwipedKey(itemKey)}
       onSwipeableClose={() => setSwipedKey(null)}
@@ -77,3 +86,5 @@ const useStyles = createStylesHook(colors => ({
   leading: {backgroundColor: colors.accent},
   trailing: {backgroundColor: colors.danger},
 }));
+
+export default observer(SwipeActions);

@@ -3,9 +3,10 @@ import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {SCREEN_MARGIN} from '../../theme/metrics';
+import CardSegment from '../base/card_segment';
+import HomeBarSpacer from '../base/home_bar_spacer';
 import SectionTitle from '../base/section_title';
 import {useStore} from '../base/store_context';
-import CardSegment from './card_segment';
 import CountsCard from './counts_card';
 import {listDashboardItems} from './dashboard_items';
 import {
@@ -54,6 +55,7 @@ function DashboardList() {
       getItemType={item => item.type}
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}
+      ListFooterComponent={HomeBarSpacer}
       ListHeaderComponent={
         <>
           <GoalCard path={tab.path} counts={analysis} />

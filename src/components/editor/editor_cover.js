@@ -10,7 +10,8 @@ import {getFileNotice} from './file_notices';
 const CoverContent = observer(function CoverContent({tab}) {
   const {catalog, tabs} = useStore();
   if (tab === null) {
-    return (
+    // An empty Library has its own message beside this pane.
+    return catalog.sheets.length === 0 ? null : (
       <EmptyState
         icon="book-open"
         title="No sheet open"

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
 import {SCREEN_MARGIN} from '../../theme/metrics';
-import Banner from '../base/banner';
+import {ScrollingBanner} from '../base/banner';
 import {useStore} from '../base/store_context';
 import {getFileNotice} from './file_notices';
 
@@ -40,7 +40,7 @@ function FileBanner({tab}) {
     return null;
   }
   return (
-    <Banner
+    <ScrollingBanner
       {...notice}
       actions={getActions(store, tab)}
       style={styles.banner}

@@ -4,6 +4,7 @@ import {SCREEN_MARGIN} from '../../theme/metrics';
 import IconButton from '../base/icon_button';
 import {useStore} from '../base/store_context';
 import {createStylesHook} from '../base/theme_context';
+import BackButton from '../header/back_button';
 import CommandButton from '../header/command_button';
 import DashboardButton from '../header/dashboard_button';
 import HeaderBar from '../header/header_bar';
@@ -29,14 +30,7 @@ function TabletHeader({tab}) {
         label={isLibraryVisible ? 'Hide library' : 'Show library'}
         onPress={() => layout.setLibraryPaneHidden(isLibraryVisible)}
       />
-      {links.canGoBack && (
-        <IconButton
-          icon="chevron-left"
-          label="Back"
-          size={26}
-          onPress={() => links.goBack()}
-        />
-      )}
+      {links.canGoBack && <BackButton onPress={() => links.goBack()} />}
     </>
   );
   const trailing = (

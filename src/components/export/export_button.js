@@ -1,18 +1,15 @@
 import {observer} from 'mobx-react';
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator} from 'react-native';
 import {EXPORT_FORMATS} from '../../export/formats';
-import {CARD_RADIUS} from '../../theme/metrics';
 import {useAnnouncement} from '../base/announcement';
 import Button from '../base/button';
-import Label from '../base/label';
 import ProgressRing from '../base/progress_ring';
+import StatusRow from '../base/status_row';
 import {useStore} from '../base/store_context';
-import {createStylesHook, useTheme} from '../base/theme_context';
-import TextButton from '../header/text_button';
+import {useTheme} from '../base/theme_context';
 
 // While a file is being made, its progress takes the button's place.
 function ExportButton() {
-  const styles = useStyles();
   const {colors} = useTheme();
   const {export: exportStore, settings} = useStore();
   const {job, progress} = exportStore;
@@ -29,43 +26,24 @@ function ExportButton() {
     );
   }
   return (
-    <View style={styles.job}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={job.label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={
-          progress === null ? undefined : Math.round(progress * 100)
-        }
-        style={styles.progress}>
-        {progress === null ? (
+    <StatusRow
+      accessible
+      role="progressbar"
+      aria-label={job.label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={progress === null ? undefined : Math.round(progress * 100)}
+      indicator={
+        progress === null ? (
           <ActivityIndicator color={colors.accent} />
         ) : (
           <ProgressRing ratio={progress} size={20} />
-        )}
-        <Label variant="rowTitle" style={styles.label}>
-          {job.label}
-        </Label>
-      </View>
-      <TextButton label="Stop" onPress={exportStore.cancelJob} />
-    </View>
+        )
+      }
+      text={job.label}
+      action={{label: 'Stop', onPress: exportStore.cancelJob}}
+    />
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  job: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 16,
-    paddingRight: 4,
-    borderRadius: CARD_RADIUS,
-    backgroundColor: colors.card,
-  },
-  progress: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12},
-  label: {flexShrink: 1},
-}));
 
 export default observer(ExportButton);

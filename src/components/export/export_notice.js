@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {describeSkippedImages} from '../../export/messages';
 import {SCREEN_MARGIN} from '../../theme/metrics';
-import Banner from '../base/banner';
+import {ScrollingBanner} from '../base/banner';
 import {useStore} from '../base/store_context';
 
 const COLLAPSED_IMAGE_COUNT = 2;
@@ -19,29 +19,21 @@ function ExportNotice() {
     label: 'Show All',
     onPress: () => setMaxCount(Infinity),
   };
-  return (
-    <ScrollView style={styles.notice}>
-      {failure ? (
-        <Banner {...failure} />
-      ) : (
-        <Banner
-          icon="image-off"
-          color="accent"
-          {...describeSkippedImages(skippedImages, maxCount)}
-          actions={skippedImages.length > maxCount ? [showAllAction] : []}
-        />
-      )}
-    </ScrollView>
+  return failure ? (
+    <ScrollingBanner {...failure} style={styles.notice} />
+  ) : (
+    <ScrollingBanner
+      icon="image-off"
+      color="accent"
+      {...describeSkippedImages(skippedImages, maxCount)}
+      actions={skippedImages.length > maxCount ? [showAllAction] : []}
+      style={styles.notice}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexGrow: 0,
-    maxHeight: '45%',
-    marginHorizontal: SCREEN_MARGIN,
-    marginBottom: 12,
-  },
+  notice: {marginHorizontal: SCREEN_MARGIN, marginBottom: 12},
 });
 
 export default observer(ExportNotice);

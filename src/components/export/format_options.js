@@ -26,6 +26,7 @@ function FormatOptions() {
     <View style={styles.container}>
       <SegmentedControl
         label="Format"
+        hasEqualSegments
         options={FORMAT_OPTIONS}
         value={settings.exportFormat}
         onChange={exportStore.selectFormat}

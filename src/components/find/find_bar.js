@@ -11,10 +11,12 @@ import TextField from '../base/text_field';
 import TextButton from '../header/text_button';
 import ToolbarFrame from '../keyboard/toolbar_frame';
 
+const ONE_ROW_MIN_WIDTH = 600;
 const LITERAL_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
   blurOnSubmit: false,
+  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
 };
 
 function formatMatches({query, matchCount, matchIndex}) {
@@ -30,7 +32,8 @@ function formatMatches({query, matchCount, matchIndex}) {
 }
 
 function FindBar({isReadOnly}) {
-  const {find} = useStore();
+  const {find, layout} = useStore();
+  const isOneRow = layout.documentWidth >= ONE_ROW_MIN_WIDTH;
   const queryFieldRef = useRef(null);
   const matchesText = formatMatches(find);
   const hasNoMatch = find.matchCount === 0;
@@ -47,6 +50,35 @@ function FindBar({isReadOnly}) {
     />
   );
 
+  const controls = (
+    <>
+      {' '}
+      {!isReadOnly && renderToggle('isReplaceShown', 'replace', 'Show replace')}
+      {renderToggle('isCaseSensitive', 'case-sensitive', 'Match case')}
+      {renderToggle('isWholeWord', 'whole-word', 'Whole words')}
+      <Label
+        variant="excerpt"
+        color="secondaryText"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.matches}>
+        {matchesText}
+      </Label>
+      <IconButton
+        icon="chevron-up"
+        label="Previous match"
+        disabled={hasNoMatch}
+        onPress={() => find.findPrevious()}
+      />
+      <IconButton
+        icon="chevron-down"
+        label="Next match"
+        disabled={hasNoMatch}
+        onPress={() => find.findNext()}
+      />
+    </>
+  );
+
   return (
     <ToolbarFrame label="Find and Replace" style={styles.bar}>
       <View style={styles.row}>
@@ -61,34 +93,10 @@ function FindBar({isReadOnly}) {
           style={styles.field}
           {...LITERAL_INPUT_PROPS}
         />
+        {isOneRow && controls}
         <TextButton label="Done" isPrimary onPress={find.closeFind} />
       </View>
-      <View style={styles.row}>
-        {!isReadOnly &&
-          renderToggle('isReplaceShown', 'replace', 'Show replace')}
-        {renderToggle('isCaseSensitive', 'case-sensitive', 'Match case')}
-        {renderToggle('isWholeWord', 'whole-word', 'Whole words')}
-        <Label
-          variant="excerpt"
-          color="secondaryText"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.matches}>
-          {matchesText}
-        </Label>
-        <IconButton
-          icon="chevron-up"
-          label="Previous match"
-          disabled={hasNoMatch}
-          onPress={() => find.findPrevious()}
-        />
-        <IconButton
-          icon="chevron-down"
-          label="Next match"
-          disabled={hasNoMatch}
-          onPress={() => find.findNext()}
-        />
-      </View>
+      {!isOneRow && <View style={styles.row}>{controls}</View>}
       {find.isReplaceShown && !isReadOnly && (
         <View style={styles.row}>
           <TextField
@@ -116,24 +124,17 @@ function FindBar({isReadOnly}) {
   );
 }
 
-// The rows stack on a phone, and share one line where they fit.
 const styles = StyleSheet.create({
   bar: {
-    flexWrap: 'wrap',
-    rowGap: 4,
-    columnGap: 8,
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: 4,
     paddingVertical: 8,
     paddingLeft: 12,
     paddingRight: 4,
   },
-  row: {
-    flexGrow: 1,
-    flexBasis: 300,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-  },
-  field: {flex: 1},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  field: {flex: 2, marginRight: 4},
   matches: {flex: 1, textAlign: 'right'},
 });
 

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {Platform, Switch} from 'react-native';
+import {Platform, StyleSheet, Switch, View} from 'react-native';
 import {toDeadline} from '../../utils/goals';
 import Card from '../base/card';
 import Row from '../base/row';
@@ -24,22 +24,25 @@ export default function DeadlineCard({deadline, onChange}) {
   const {DatePicker} = useViews();
   const theme = useTheme();
   const today = dayjs().startOf('day');
-  const toggleDeadline = isOn =>
-    onChange(isOn ? toDeadline(today.add(SUGGESTED_DAY_COUNT, 'day')) : null);
+  const isOn = deadline !== null;
+  const toggleDeadline = () =>
+    onChange(isOn ? null : toDeadline(today.add(SUGGESTED_DAY_COUNT, 'day')));
   const date = dayjs(deadline);
 
   return (
     <Card>
-      <Row title="Deadline">
-        <Switch
-          accessible
-          accessibilityLabel="Deadline"
-          value={deadline !== null}
-          onValueChange={toggleDeadline}
-          {...getSwitchColors(theme.colors, deadline !== null)}
-        />
+      {/* The row is the control, because a switch is shorter than a target. */}
+      <Row
+        role="switch"
+        aria-label="Deadline"
+        aria-checked={isOn}
+        title="Deadline"
+        onPress={toggleDeadline}>
+        <View aria-hidden style={styles.switch}>
+          <Switch value={isOn} {...getSwitchColors(theme.colors, isOn)} />
+        </View>
       </Row>
-      {deadline !== null && (
+      {isOn && (
         <Row title="Date">
           <DatePicker
             accessibilityLabel="Date"
@@ -54,3 +57,5 @@ export default function DeadlineCard({deadline, onChange}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({switch: {pointerEvents: 'none'}});

@@ -8,7 +8,7 @@ export default function GoalBadge({progress, size}) {
   return (
     <GoalRing progress={progress} size={size}>
       {color === 'success' && (
-        <Icon name="check" size={size / 2} color={color} />
+        <Icon name="check" size={size / 2} strokeWidth={3} color={color} />
       )}
       {color === 'danger' && (
         <Label

@@ -3,12 +3,14 @@ import {MAX_BAR_FONT_SCALE} from '../../theme/metrics';
 import {formatCount} from '../../utils/formatting';
 import {describeGoal, getGoalProgress, GOAL_KINDS} from '../../utils/goals';
 import Label from '../base/label';
+import {useIsWindowShort} from '../base/short_window';
 import GoalRing, {getProgressColor} from './goal_ring';
 
 const RING_SIZE = 156;
 const NO_PROGRESS = {ratio: 0, status: 'under', isOverdue: false};
 
 function Gauge({progress, title, subtitle, children}) {
+  const isWindowShort = useIsWindowShort();
   const labelProps = {
     numberOfLines: 2,
     maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
@@ -16,17 +18,19 @@ function Gauge({progress, title, subtitle, children}) {
   };
   return (
     <View accessible style={styles.gauge}>
-      <GoalRing progress={progress} size={RING_SIZE} strokeWidth={12}>
-        <Label
-          variant={title.length > 5 ? 'header' : 'title'}
-          {...labelProps}
-          numberOfLines={1}>
-          {title}
-        </Label>
-        <Label variant="caption" color="secondaryText" {...labelProps}>
-          {subtitle}
-        </Label>
-      </GoalRing>
+      {!isWindowShort && (
+        <GoalRing progress={progress} size={RING_SIZE} strokeWidth={12}>
+          <Label
+            variant={title.length > 5 ? 'header' : 'title'}
+            {...labelProps}
+            numberOfLines={1}>
+            {title}
+          </Label>
+          <Label variant="caption" color="secondaryText" {...labelProps}>
+            {subtitle}
+          </Label>
+        </GoalRing>
+      )}
       <Label variant="caption" color="secondaryText" style={styles.footnote}>
         {children}
       </Label>

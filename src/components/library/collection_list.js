@@ -6,12 +6,12 @@ import {
   listFixedRows,
   listTreeRows,
 } from '../../stores/browsing/collections';
-import {CARD_RADIUS, SCREEN_MARGIN} from '../../theme/metrics';
+import {SCREEN_MARGIN} from '../../theme/metrics';
+import CardSegment from '../base/card_segment';
 import IconButton from '../base/icon_button';
 import Label from '../base/label';
 import SectionTitle from '../base/section_title';
 import {useStore} from '../base/store_context';
-import {createStylesHook} from '../base/theme_context';
 import CollectionCell from '../cells/collection_cell';
 import {getCollectionMenu} from './item_menus';
 
@@ -60,7 +60,6 @@ function CollectionList({
   hasCards = false,
   closeList,
 }) {
-  const styles = useStyles();
   const store = useStore();
   const insets = useSafeAreaInsets();
   const {browser, organizer} = store;
@@ -101,27 +100,24 @@ function CollectionList({
   }
 
   function renderRow({key, row, isFirst, isLast}) {
-    return (
-      <View
-        style={
-          hasCards && [
-            styles.card,
-            isFirst && styles.firstRow,
-            isLast && styles.lastRow,
-          ]
-        }>
-        {hasCards && !isFirst && <View style={styles.separator} />}
-        <CollectionCell
-          row={row}
-          isSelected={key === selectedKey}
-          menuSections={row.node && getRowMenu(row)}
-          onSelect={() => {
-            browser.selectCollection(row.collection);
-            closeList?.();
-          }}
-          onToggle={() => browser.setExpanded(row.collection, !row.isExpanded)}
-        />
-      </View>
+    const cell = (
+      <CollectionCell
+        row={row}
+        isSelected={key === selectedKey}
+        menuSections={row.node && getRowMenu(row)}
+        onSelect={() => {
+          browser.selectCollection(row.collection);
+          closeList?.();
+        }}
+        onToggle={() => browser.setExpanded(row.collection, !row.isExpanded)}
+      />
+    );
+    return hasCards ? (
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        {cell}
+      </CardSegment>
+    ) : (
+      cell
     );
   }
 
@@ -141,7 +137,7 @@ function CollectionList({
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   cardContent: {paddingHorizontal: SCREEN_MARGIN},
   plainContent: {paddingLeft: 2},
   plainHeading: {paddingLeft: 12},
@@ -154,20 +150,6 @@ const useStyles = createStylesHook(colors => ({
   },
   title: {flex: 1, paddingTop: 0, paddingBottom: 0},
   hint: {paddingHorizontal: 4, paddingBottom: 4},
-  card: {backgroundColor: colors.card},
-  firstRow: {
-    borderTopLeftRadius: CARD_RADIUS,
-    borderTopRightRadius: CARD_RADIUS,
-  },
-  lastRow: {
-    borderBottomLeftRadius: CARD_RADIUS,
-    borderBottomRightRadius: CARD_RADIUS,
-  },
-  separator: {
-    height: StyleSheet.hairlineWidth,
-    marginHorizontal: 14,
-    backgroundColor: colors.border,
-  },
-}));
+});
 
 export default observer(CollectionList);

@@ -14,7 +14,7 @@ function EmptyCollection() {
       <EmptyState
         icon="pin"
         title="No pinned sheets"
-        message="Swipe a sheet to the right, or hold it, to pin it to the top of the list."
+        message="Pinned sheets stay at the top of the list. Swipe one to the right, or choose Pin from its menu."
       />
     );
   }

@@ -6,8 +6,10 @@ import Icon from '../base/icon';
 import IconButton from '../base/icon_button';
 import Label from '../base/label';
 import MenuButton from '../base/menu_button';
+import {useIsWindowShort} from '../base/short_window';
 import {useStore} from '../base/store_context';
 import Touchable from '../base/touchable';
+import BackButton from '../header/back_button';
 import {getCollectionMenu} from './item_menus';
 import NewSheetButton from './new_sheet_button';
 import SettingsButton from './settings_button';
@@ -17,8 +19,6 @@ const SORT_OPTIONS = [
   {sortOrder: 'name', label: 'Name', symbol: 'textformat'},
   {sortOrder: 'created', label: 'Date Created', symbol: 'calendar'},
 ];
-// A phone in landscape has no room for a row that holds only the title.
-const MIN_LARGE_TITLE_WINDOW_HEIGHT = 500;
 
 const ListButtons = observer(function ListButtons() {
   const {browser, navigation} = useStore();
@@ -27,6 +27,11 @@ const ListButtons = observer(function ListButtons() {
     isChecked: sortOrder === browser.sortOrder,
     onSelect: () => browser.setSortOrder(sortOrder),
   }));
+  const refreshItem = {
+    label: 'Refresh List',
+    symbol: 'arrow.clockwise',
+    onSelect: () => browser.refreshLibrary(),
+  };
   return (
     <>
       <IconButton
@@ -38,7 +43,7 @@ const ListButtons = observer(function ListButtons() {
         icon="arrow-up-down"
         label="Sort"
         title="Sort by"
-        sections={[sortItems]}
+        sections={[sortItems, [refreshItem]]}
       />
     </>
   );
@@ -82,7 +87,9 @@ const TitleButton = observer(function TitleButton({variant}) {
 
 function LibraryHeader({hasSheets}) {
   const {browser, layout, organizer} = useStore();
-  const {parentCollection} = browser;
+  const {collection, parentCollection} = browser;
+  const hasTitleRow = !useIsWindowShort();
+  const canHoldGroups = ['all', 'group'].includes(collection.kind);
   const newSheetButton = layout.isTablet && hasSheets && <NewSheetButton />;
 
   if (layout.hasTreeColumn) {
@@ -103,7 +110,6 @@ function LibraryHeader({hasSheets}) {
     );
   }
 
-  const hasTitleRow = layout.windowHeight >= MIN_LARGE_TITLE_WINDOW_HEIGHT;
   const renderTitle = variant => (
     <>
       <TitleButton variant={variant} />
@@ -116,20 +122,22 @@ function LibraryHeader({hasSheets}) {
         {parentCollection === null ? (
           <SettingsButton />
         ) : (
-          <IconButton
-            icon="chevron-left"
+          <BackButton
             label="Up one level"
-            size={26}
             onPress={() => browser.selectParentCollection()}
           />
         )}
         {hasTitleRow ? <View style={styles.spacer} /> : renderTitle('headline')}
         {hasSheets && <ListButtons />}
-        <IconButton
-          icon="folder-plus"
-          label="New group"
-          onPress={() => organizer.promptForNewGroup(browser.currentGroupPath)}
-        />
+        {canHoldGroups && (
+          <IconButton
+            icon="folder-plus"
+            label="New group"
+            onPress={() =>
+              organizer.promptForNewGroup(browser.currentGroupPath)
+            }
+          />
+        )}
         {newSheetButton}
       </View>
       {hasTitleRow && (

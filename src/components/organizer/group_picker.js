@@ -8,12 +8,13 @@ import {formatGroupPath} from '../../utils/formatting';
 import {getParentPath} from '../../utils/paths';
 import Banner from '../base/banner';
 import Button from '../base/button';
+import CardSegment from '../base/card_segment';
 import Label from '../base/label';
+import {ModalFooter} from '../base/modal_body';
 import ModalScreen from '../base/modal_screen';
 import Row from '../base/row';
 import SectionTitle from '../base/section_title';
 import {useStore} from '../base/store_context';
-import CardSegment from '../dashboard/card_segment';
 import CloseButton from '../header/close_button';
 import TextButton from '../header/text_button';
 
@@ -119,12 +120,14 @@ function GroupPicker({path}) {
           </SectionTitle>
         }
       />
-      <Button
-        label="New group"
-        icon="folder-plus"
-        variant="plain"
-        onPress={createGroup}
-      />
+      <ModalFooter>
+        <Button
+          label="New group"
+          icon="folder-plus"
+          variant="secondary"
+          onPress={createGroup}
+        />
+      </ModalFooter>
     </ModalScreen>
   );
 }

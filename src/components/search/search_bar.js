@@ -77,6 +77,7 @@ function SearchBar() {
       {search.isActive && (
         <SegmentedControl
           label="Search in"
+          hasEqualSegments
           options={SCOPE_OPTIONS}
           value={search.searchScope}
           onChange={search.setSearchScope}

@@ -7,6 +7,7 @@ import {formatCount} from '../../utils/formatting';
 import {useAnnouncement} from '../base/announcement';
 import Button from '../base/button';
 import EmptyState from '../base/empty_state';
+import HomeBarSpacer from '../base/home_bar_spacer';
 import LoadingState from '../base/loading_state';
 import SectionTitle from '../base/section_title';
 import {useStore} from '../base/store_context';
@@ -47,6 +48,7 @@ function ResultList({answer, onEndReached}) {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      ListFooterComponent={HomeBarSpacer}
     />
   );
 }
@@ -70,7 +72,7 @@ function SearchResults() {
       <EmptyState
         icon="triangle-alert"
         title="Couldn't search"
-        message="Deckle's index didn't answer. Your sheets aren't affected.">
+        message="Your sheets aren't affected.">
         <Button label="Try Again" onPress={() => search.updateResults()} />
       </EmptyState>
     );

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SWATCHES} from '../../theme/swatches';
 import {COLOR_ELEMENTS} from '../../utils/setting_rules';
 import Button from '../base/button';
@@ -11,14 +11,18 @@ import Touchable from '../base/touchable';
 import PageContent from './page_content';
 import TextSample from './text_sample';
 
+// In a narrower window, seven targets do not fit in a row.
+const ONE_ROW_MIN_WIDTH = 352;
+
 function Swatch({label, color, isSelected, onPress}) {
+  const isOneRow = useWindowDimensions().width >= ONE_ROW_MIN_WIDTH;
   return (
     <Touchable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.swatch}>
+      style={[styles.swatch, isOneRow ? styles.rowSwatch : styles.gridSwatch]}>
       <View style={[styles.ring, isSelected && {borderColor: color}]}>
         <View style={[styles.disc, {backgroundColor: color}]} />
       </View>
@@ -81,8 +85,10 @@ function ColorsPage() {
 
 const styles = StyleSheet.create({
   card: {marginTop: 12},
-  swatches: {flexDirection: 'row', flexWrap: 'wrap', padding: 6, columnGap: 4},
+  swatches: {flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 6},
   swatch: {alignItems: 'center', justifyContent: 'center'},
+  rowSwatch: {flexGrow: 1},
+  gridSwatch: {width: '25%'},
   ring: {
     padding: 2,
     borderWidth: 2,

@@ -3,17 +3,18 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import licenses from '../../../generated/licenses';
 import {SCREEN_MARGIN} from '../../theme/metrics';
-import Card from '../base/card';
+import CardSegment from '../base/card_segment';
+import HomeBarSpacer from '../base/home_bar_spacer';
 import Label from '../base/label';
 import Row from '../base/row';
 
 export default function LicensesPage() {
   const [expandedName, setExpandedName] = useState(null);
 
-  function renderEntry({item: {name, license, text}}) {
+  function renderEntry({item: {name, license, text}, index}) {
     const isExpanded = name === expandedName;
     return (
-      <Card style={styles.card}>
+      <CardSegment isFirst={index === 0} isLast={index === licenses.length - 1}>
         <Row
           title={name}
           subtitle={license}
@@ -26,7 +27,7 @@ export default function LicensesPage() {
             {text.trim() || `Used under the ${license} licence.`}
           </Label>
         )}
-      </Card>
+      </CardSegment>
     );
   }
 
@@ -37,12 +38,12 @@ export default function LicensesPage() {
       keyExtractor={entry => entry.name}
       renderItem={renderEntry}
       contentContainerStyle={styles.content}
+      ListFooterComponent={HomeBarSpacer}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4},
-  card: {marginBottom: 8},
-  text: {padding: 14},
+  text: {padding: 14, paddingTop: 0},
 });

@@ -8,6 +8,8 @@ import {useStore} from '../base/store_context';
 import {useTheme} from '../base/theme_context';
 import Touchable from '../base/touchable';
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
+
 const ThemeTile = observer(function ThemeTile({themeId}) {
   const {layout, settings} = useStore();
   const selectionColor = useTheme().colors.accent;
@@ -23,6 +25,7 @@ const ThemeTile = observer(function ThemeTile({themeId}) {
       onPress={() => settings.selectTheme(themeId)}
       style={[
         styles.tile,
+        layout.fontScale > MAX_THREE_COLUMN_FONT_SCALE && styles.wideTile,
         {backgroundColor: colors.background, borderColor: colors.border},
       ]}>
       <Label
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CARD_RADIUS,
   },
+  wideTile: {flexBasis: '45%'},
   letters: {fontSize: 20, lineHeight: 28},
   outline: {
     position: 'absolute',

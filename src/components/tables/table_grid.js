@@ -8,7 +8,7 @@ import {createStylesHook} from '../base/theme_context';
 
 const ROW_HEIGHT = 46;
 const CHARACTER_WIDTH = 9;
-const MIN_COLUMN_LENGTH = 10;
+const MIN_COLUMN_LENGTH = 7;
 const MAX_COLUMN_LENGTH = 32;
 const CELL_PADDING = 12;
 
@@ -83,6 +83,7 @@ function TableGrid() {
   const [viewport, setViewport] = useState(null);
   const scrollViewRef = useRef(null);
   const listRef = useRef(null);
+  const animated = !layout.isMotionReduced;
   const rowHeight = Math.ceil(ROW_HEIGHT * Math.max(1, layout.fontScale));
   const availableWidth = (viewport?.width ?? 0) - 2 * SCREEN_MARGIN - 1;
   const widths = getColumnWidths(rows, availableWidth, layout.fontScale);
@@ -98,11 +99,15 @@ function TableGrid() {
   useEffect(() => {
     scrollViewRef.current.scrollTo({
       x: Math.max(0, activeCellEnd - availableWidth),
+      animated,
     });
-  }, [activeCellEnd, availableWidth]);
+  }, [activeCellEnd, animated, availableWidth]);
   useEffect(() => {
-    listRef.current?.scrollToOffset({offset: topRowIndex * rowHeight});
-  }, [topRowIndex, rowHeight]);
+    listRef.current?.scrollToOffset({
+      offset: topRowIndex * rowHeight,
+      animated,
+    });
+  }, [animated, topRowIndex, rowHeight]);
 
   const renderRow = ({item: row, index: rowIndex}) => (
     <View style={[styles.row, {height: rowHeight}]}>

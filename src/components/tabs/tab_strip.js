@@ -11,7 +11,7 @@ import Touchable from '../base/touchable';
 // Keeps part of the previous tab in view.
 const SCROLL_MARGIN = 60;
 
-const TabItem = observer(function TabItem({tab, scrollViewRef}) {
+const TabItem = observer(function TabItem({tab, scrollViewRef, stripWidth}) {
   const styles = useStyles();
   const {tabs} = useStore();
   const [x, setX] = useState(0);
@@ -24,7 +24,7 @@ const TabItem = observer(function TabItem({tab, scrollViewRef}) {
         animated: false,
       });
     }
-  }, [isActive, scrollViewRef, x]);
+  }, [isActive, scrollViewRef, stripWidth, x]);
 
   return (
     <View
@@ -60,6 +60,8 @@ function TabStrip() {
   const styles = useStyles();
   const {tabs} = useStore();
   const scrollViewRef = useRef(null);
+  // The status beside the strip narrows it, which can hide the active tab's end.
+  const [stripWidth, setStripWidth] = useState(0);
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -68,9 +70,15 @@ function TabStrip() {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
+      onLayout={event => setStripWidth(event.nativeEvent.layout.width)}
       contentContainerStyle={styles.strip}>
       {tabs.openTabs.map(tab => (
-        <TabItem key={tab.documentId} tab={tab} scrollViewRef={scrollViewRef} />
+        <TabItem
+          key={tab.documentId}
+          tab={tab}
+          scrollViewRef={scrollViewRef}
+          stripWidth={stripWidth}
+        />
       ))}
     </ScrollView>
   );

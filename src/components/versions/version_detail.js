@@ -1,16 +1,13 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
-import {View} from 'react-native';
-import {CARD_RADIUS} from '../../theme/metrics';
+import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../base/announcement';
 import Button from '../base/button';
 import Icon from '../base/icon';
-import Label from '../base/label';
 import SegmentedControl from '../base/segmented_control';
+import StatusRow from '../base/status_row';
 import {useStore} from '../base/store_context';
-import {createStylesHook} from '../base/theme_context';
 import TextCard from '../comparison/text_card';
-import TextButton from '../header/text_button';
 
 const VIEW_OPTIONS = [
   {value: 'preview', label: 'Preview'},
@@ -19,23 +16,19 @@ const VIEW_OPTIONS = [
 const RESTORED_MESSAGE = 'Version restored';
 
 function RestoreNotice() {
-  const styles = useStyles();
   const {versions} = useStore();
   useAnnouncement(RESTORED_MESSAGE);
   return (
-    <View style={styles.notice}>
-      <Icon name="circle-check" size={20} color="success" />
-      <Label variant="rowTitle" style={styles.noticeText}>
-        {RESTORED_MESSAGE}
-      </Label>
-      <TextButton label="Undo" isPrimary onPress={versions.undoRestore} />
-    </View>
+    <StatusRow
+      indicator={<Icon name="circle-check" size={20} color="success" />}
+      text={RESTORED_MESSAGE}
+      action={{label: 'Undo', onPress: versions.undoRestore}}
+    />
   );
 }
 
 // The selected version's text or changes, and the button that restores it.
 function VersionDetail() {
-  const styles = useStyles();
   const {versions} = useStore();
   const [view, setView] = useState('preview');
   const {currentText, selectedId, selectedText, isRestoring} = versions;
@@ -47,6 +40,7 @@ function VersionDetail() {
       {currentText !== null && (
         <SegmentedControl
           label="Show"
+          hasEqualSegments
           options={VIEW_OPTIONS}
           value={view}
           onChange={setView}
@@ -74,20 +68,9 @@ function VersionDetail() {
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   detail: {flex: 1, gap: 12},
   control: {marginVertical: -4},
-  notice: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingLeft: 16,
-    paddingRight: 4,
-    borderRadius: CARD_RADIUS,
-    backgroundColor: colors.field,
-  },
-  noticeText: {flex: 1},
-}));
+});
 
 export default observer(VersionDetail);

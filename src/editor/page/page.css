@@ -36,6 +36,17 @@ body .cm-editor.cm-focused {
   outline: none;
 }
 
+/* Scrolled text fades under the header instead of being cut by it. */
+body .cm-editor::before {
+  content: '';
+  position: absolute;
+  z-index: 1;
+  inset: 0 0 auto;
+  height: 12px;
+  background: linear-gradient(var(--color-background), transparent);
+  pointer-events: none;
+}
+
 /* The divider between the Dual panes. */
 .cm-editor + .cm-editor {
   border-left: 1px solid var(--color-border);

@@ -1,19 +1,21 @@
 import {observer} from 'mobx-react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Button from '../../components/base/button';
 import Label from '../../components/base/label';
+import ModalBody from '../../components/base/modal_body';
 import ModalScreen from '../../components/base/modal_screen';
+import {useIsWindowShort} from '../../components/base/short_window';
 import {useStore} from '../../components/base/store_context';
-import Touchable from '../../components/base/touchable';
-import ModalBody from '../../components/comparison/modal_body';
 import TextCard from '../../components/comparison/text_card';
 import {listDeletionDetails} from '../../components/deleted_sheets/deleted_sheet_card';
 import CloseButton from '../../components/header/close_button';
+import {MAX_BAR_FONT_SCALE} from '../../theme/metrics';
 import {getSheetName} from '../../utils/paths';
 
 function DeletedSheetScreen() {
   const {deletedSheets, library} = useStore();
   const {previewedSheet: sheet, isRestoring} = deletedSheets;
+  const isWindowShort = useIsWindowShort();
   return (
     <ModalScreen title={getSheetName(sheet.path)} leading={<CloseButton />}>
       <ModalBody>
@@ -21,24 +23,27 @@ function DeletedSheetScreen() {
           variant="caption"
           color="secondaryText"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.details}>
           {listDeletionDetails(sheet, library.name).join(' · ')}
         </Label>
         <TextCard text={sheet.text} />
-        <Button
-          label="Restore"
-          icon="rotate-ccw"
-          isBusy={isRestoring}
-          onPress={() => deletedSheets.restoreDeletedSheet(sheet)}
-        />
-        <Touchable
-          disabled={isRestoring}
-          onPress={() => deletedSheets.confirmRemoval(sheet)}
-          style={styles.removal}>
-          <Label variant="action" color="danger">
-            Remove for Good
-          </Label>
-        </Touchable>
+        <View style={[styles.buttons, isWindowShort && styles.row]}>
+          <Button
+            label="Restore"
+            icon="rotate-ccw"
+            isBusy={isRestoring}
+            onPress={() => deletedSheets.restoreDeletedSheet(sheet)}
+            style={isWindowShort && styles.rowButton}
+          />
+          <Button
+            label="Remove for Good"
+            variant="destructive"
+            disabled={isRestoring}
+            onPress={() => deletedSheets.confirmRemoval(sheet)}
+            style={isWindowShort && styles.rowButton}
+          />
+        </View>
       </ModalBody>
     </ModalScreen>
   );
@@ -46,7 +51,9 @@ function DeletedSheetScreen() {
 
 const styles = StyleSheet.create({
   details: {marginTop: -8, textAlign: 'center'},
-  removal: {alignItems: 'center', justifyContent: 'center', marginVertical: -4},
+  buttons: {gap: 8},
+  row: {flexDirection: 'row-reverse'},
+  rowButton: {flex: 1},
 });
 
 export default observer(DeletedSheetScreen);

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ModalFooter} from '../../components/base/modal_body';
 import ModalScreen from '../../components/base/modal_screen';
 import {useStore} from '../../components/base/store_context';
 import {createStylesHook} from '../../components/base/theme_context';
@@ -11,20 +11,17 @@ import FormatOptions from '../../components/export/format_options';
 import PrintButton from '../../components/export/print_button';
 import StylePicker from '../../components/export/style_picker';
 import CloseButton from '../../components/header/close_button';
-import {SCREEN_MARGIN} from '../../theme/metrics';
 
 // From these window widths, the options stand beside the preview.
 const MIN_WIDE_WIDTHS = {landscape: 560, portrait: 800};
 const OPTIONS_COLUMN_WIDTH = 320;
 
-export default function ExportScreen({route}) {
+export default function ExportScreen() {
   const styles = useStyles();
   const exportStore = useStore().export;
   const {width, height} = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const isSideBySide =
     width >= MIN_WIDE_WIDTHS[width > height ? 'landscape' : 'portrait'];
-  const bottomInset = route.params.isFormSheet ? 0 : insets.bottom;
 
   useEffect(() => exportStore.closeExport, [exportStore]);
 
@@ -37,13 +34,9 @@ export default function ExportScreen({route}) {
     </View>
   );
   const footer = (
-    <View
-      style={[
-        styles.footer,
-        {paddingBottom: Math.max(bottomInset, SCREEN_MARGIN)},
-      ]}>
+    <ModalFooter>
       <ExportButton />
-    </View>
+    </ModalFooter>
   );
 
   return (
@@ -84,5 +77,4 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
   },
   options: {gap: 12, paddingVertical: 8},
-  footer: {paddingTop: 12, paddingHorizontal: SCREEN_MARGIN},
 }));

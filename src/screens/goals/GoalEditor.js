@@ -2,12 +2,11 @@ import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import Banner from '../../components/base/banner';
-import Card from '../../components/base/card';
-import Label from '../../components/base/label';
+import Button from '../../components/base/button';
+import HomeBarSpacer from '../../components/base/home_bar_spacer';
 import ModalScreen from '../../components/base/modal_screen';
 import SegmentedControl from '../../components/base/segmented_control';
 import {useStore} from '../../components/base/store_context';
-import Touchable from '../../components/base/touchable';
 import DeadlineCard from '../../components/goals/deadline_card';
 import GoalPreview from '../../components/goals/goal_preview';
 import TargetCard from '../../components/goals/target_card';
@@ -75,6 +74,7 @@ function GoalEditorScreen({route}) {
         )}
         <SegmentedControl
           label="Mode"
+          hasEqualSegments
           options={MODE_OPTIONS}
           value={mode}
           onChange={value => updateDraft({mode: value})}
@@ -92,12 +92,13 @@ function GoalEditorScreen({route}) {
           onChange={value => updateDraft({deadline: value})}
         />
         {savedGoal !== null && (
-          <Card>
-            <Touchable onPress={() => storeGoal(null)} style={styles.remove}>
-              <Label color="danger">Remove Goal</Label>
-            </Touchable>
-          </Card>
+          <Button
+            label="Remove Goal"
+            variant="destructive"
+            onPress={() => storeGoal(null)}
+          />
         )}
+        <HomeBarSpacer />
       </ScrollView>
     </ModalScreen>
   );
@@ -106,7 +107,6 @@ function GoalEditorScreen({route}) {
 const styles = StyleSheet.create({
   content: {gap: 16, padding: SCREEN_MARGIN},
   modes: {marginBottom: -8},
-  remove: {alignItems: 'center', justifyContent: 'center', padding: 13},
 });
 
 export default observer(GoalEditorScreen);

@@ -37,8 +37,16 @@ function PromptScreen({navigation}) {
             {message}
           </Label>
         ) : null}
+        <Label
+          aria-hidden
+          variant="captionTitle"
+          color="secondaryText"
+          style={styles.fieldLabel}>
+          {label}
+        </Label>
         <TextField
           label={label}
+          placeholder=""
           value={prompt.text}
           onChangeText={prompt.setText}
           onSubmitEditing={() => prompt.submitText()}
@@ -76,6 +84,7 @@ function PromptScreen({navigation}) {
 const styles = StyleSheet.create({
   panel: {maxWidth: 380},
   content: {gap: 12, padding: 20},
+  fieldLabel: {marginBottom: -6},
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4},
   button: {flexGrow: 1, flexBasis: 110, minHeight: 46},
 });

@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useBackButton} from '../../components/base/back_button_handler';
-import IconButton from '../../components/base/icon_button';
 import ModalScreen from '../../components/base/modal_screen';
+import BackButton from '../../components/header/back_button';
 import CloseButton from '../../components/header/close_button';
 import AboutPage from '../../components/settings/about_page';
 import ColorsPage from '../../components/settings/colors_page';
@@ -29,16 +29,7 @@ export default function SettingsScreen() {
   return (
     <ModalScreen
       title={title}
-      leading={
-        parentId && (
-          <IconButton
-            icon="chevron-left"
-            label="Back"
-            size={26}
-            onPress={showParentPage}
-          />
-        )
-      }
+      leading={parentId && <BackButton onPress={showParentPage} />}
       trailing={<CloseButton label="Done" isPrimary />}>
       <Page onOpenPage={setPageId} />
     </ModalScreen>

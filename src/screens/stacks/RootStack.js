@@ -33,18 +33,27 @@ const PHONE_MODAL_OPTIONS =
     : {presentation: 'transparentModal', animation: 'slide_from_bottom'};
 
 // ModalScreen draws the tablet's form sheet, because Android has none.
-function getModalOptions({route}) {
-  return route.params.isFormSheet ? OVERLAY_OPTIONS : PHONE_MODAL_OPTIONS;
+function getModalOptions(route, isMotionReduced) {
+  if (route.params.isFormSheet) {
+    return OVERLAY_OPTIONS;
+  }
+  return isMotionReduced
+    ? {...PHONE_MODAL_OPTIONS, animation: 'fade'}
+    : PHONE_MODAL_OPTIONS;
 }
 
 function RootStack() {
-  const {library} = useStore();
+  const {layout, library} = useStore();
+  const {isMotionReduced} = layout;
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       {library.isOpen ? (
         <>
           <Stack.Screen name="Workspace" component={WorkspaceScreen} />
-          <Stack.Group screenOptions={getModalOptions}>
+          <Stack.Group
+            screenOptions={({route}) =>
+              getModalOptions(route, isMotionReduced)
+            }>
             <Stack.Screen
               name="ConflictResolver"
               component={ConflictResolverScreen}

@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Card from '../../components/base/card';
+import HomeBarSpacer from '../../components/base/home_bar_spacer';
 import IconButton from '../../components/base/icon_button';
 import ModalScreen from '../../components/base/modal_screen';
 import Row from '../../components/base/row';
@@ -58,6 +59,7 @@ function OpenSheetsScreen({navigation}) {
             </View>
           ))}
         </Card>
+        <HomeBarSpacer />
       </ScrollView>
     </ModalScreen>
   );

@@ -63,15 +63,21 @@
   line-height: 1;
 }
 
+/* A caption without a panel, so that the sheet's title leads the page. */
 .cm-editor .cm-line.md-front-matter {
+  padding-inline: 0;
+  color: var(--color-secondary-text);
   font-family: var(--font-heading);
   font-size: 0.76em;
+}
+.md-front-matter::before {
+  display: none;
 }
 .cm-editor .cm-line.md-front-matter.md-code-fence {
   line-height: 0.65;
 }
 .md-front-matter-key {
-  color: var(--color-secondary-text);
+  font-weight: 600;
 }
 
 .code-keyword {

@@ -110,6 +110,10 @@ img.cm-widgetBuffer:has(+ span[contenteditable='false']:empty:not([class])) {
   position: absolute;
 }
 
+/* Keeps a footnote's number on the line of the word before it. */
+img.cm-widgetBuffer:has(+ .md-footnote-reference) {
+  position: absolute;
+}
 /* These lines can hold only a hidden marker, and take their height from it. */
 .cm-editor
   .cm-content

@@ -18,6 +18,10 @@
   border-radius: 0;
 }
 
+/* One width, whatever the length of the file name. */
+.md-image:not([data-status='loading']):has(> .md-image-placeholder) {
+  width: 20em;
+}
 .md-image-placeholder {
   display: grid;
   grid-template-columns: 24px minmax(0, 1fr);

@@ -1,13 +1,14 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {CARD_RADIUS} from '../../theme/metrics';
-import {createStylesHook} from '../base/theme_context';
+import {Separator} from './card';
+import {createStylesHook} from './theme_context';
 
 // One row of a Card whose rows are separate items of a virtualized list.
 export default function CardSegment({isFirst, isLast, children}) {
   const styles = useStyles();
   return (
     <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <View style={styles.separator} />}
+      {!isFirst && <Separator />}
       {children}
     </View>
   );
@@ -19,10 +20,5 @@ const useStyles = createStylesHook(colors => ({
   last: {
     borderBottomLeftRadius: CARD_RADIUS,
     borderBottomRightRadius: CARD_RADIUS,
-  },
-  separator: {
-    height: StyleSheet.hairlineWidth,
-    marginHorizontal: 14,
-    backgroundColor: colors.border,
   },
 }));
