@@ -7,6 +7,8 @@ import {FRONT_MATTER_EXTENSION} from './front_matter';
 import {HIGHLIGHT_EXTENSION} from './highlights';
 import {IMAGE_LINE_EXTENSION} from './image_lines';
 import {LINK_TEXT_EXTENSION} from './link_text';
+import {NESTING_LIMIT_EXTENSION} from './nesting';
+import {PLAIN_WORDS_EXTENSION} from './plain_words';
 import {TAG_EXTENSION} from './tags';
 import {WIKI_LINK_EXTENSION} from './wiki_links';
 
@@ -17,6 +19,8 @@ export const DIALECT_EXTENSIONS = [
   FRONT_MATTER_EXTENSION,
   HIGHLIGHT_EXTENSION,
   IMAGE_LINE_EXTENSION,
+  NESTING_LIMIT_EXTENSION,
+  PLAIN_WORDS_EXTENSION,
   TAG_EXTENSION,
   WIKI_LINK_EXTENSION,
   // Last, so that footnote references and wiki links take their brackets first.

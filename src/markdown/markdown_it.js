@@ -1,17 +1,17 @@
 import MarkdownIt from 'markdown-it';
 import installFootnotes from 'markdown-it-footnote';
 import installHighlights from 'markdown-it-mark';
+import {installBlockState} from './block_state';
 import {installComments} from './comments';
 import {installFrontMatter} from './front_matter';
 import {installImageLines} from './image_lines';
-import {getBlockLine, matchFrom, pushParagraphTokens} from './scanning';
+import {installNestingLimit} from './nesting';
+import {matchFrom} from './scanning';
 import {installTableRows} from './table_rows';
 import {installTags} from './tags';
 import {installTaskBoxes} from './task_boxes';
 import {installWikiLinks} from './wiki_links';
 
-// A list and its item add one level each.
-const MAX_LEVELS_PER_BLOCK = 2;
 // Every position at which an inline rule of the dialect can match.
 const INLINE_RULE_START_PATTERN = /[\n!#%&*:<=[\\\]_`~]/g;
 
@@ -27,19 +27,6 @@ function tokenizeText(state, isSilent) {
     state.pending += state.src.slice(state.pos, endIndex);
   }
   state.pos = endIndex;
-  return true;
-}
-
-// markdown-it discards what is nested past `maxNesting`; this keeps it as text.
-function tokenizeDeeplyNestedLine(state, startLine) {
-  if (state.level + MAX_LEVELS_PER_BLOCK < state.md.options.maxNesting) {
-    return false;
-  }
-  state.line = startLine + 1;
-  pushParagraphTokens(state, getBlockLine(state, startLine).trim(), [
-    startLine,
-    state.line,
-  ]);
   return true;
 }
 
@@ -89,9 +76,10 @@ function installDefaultRenderers({core, renderer, utils: {escapeHtml}}) {
 
 export function createMarkdownIt() {
   const markdownIt = new MarkdownIt({html: true, linkify: true});
-  markdownIt.block.ruler.before('table', 'too_deep', tokenizeDeeplyNestedLine);
   markdownIt.inline.ruler.at('text', tokenizeText);
   return markdownIt
+    .use(installBlockState)
+    .use(installNestingLimit)
     .use(installFootnotes)
     .disable('footnote_inline')
     .use(installHighlights)

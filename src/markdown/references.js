@@ -67,10 +67,7 @@ function findHtmlImages(node, text) {
   }));
 }
 
-// Returns {links, images, tags}, outside code and comments. A link or an image is
-// {syntax: 'markdown'|'html'|'wiki', source, from, to}, where text[from, to) is
-// the URL or the wiki name. A tag is {name, from, to}, without its `#`.
-export function findReferences(text) {
+function parseReferences(text) {
   const links = [];
   const images = [];
   const tags = [];
@@ -112,4 +109,18 @@ export function findReferences(text) {
     images: images.sort(compareOffsets),
     tags,
   };
+}
+
+// A rename asks about one text several times in a row.
+let lastParse = null;
+
+// Returns {links, images, tags}, outside code and comments. A link or an image is
+// {syntax: 'markdown'|'html'|'wiki', source, from, to}, where text[from, to) is
+// the URL or the wiki name. A tag is {name, from, to}, without its `#`. The result
+// is shared between callers and must not be changed.
+export function findReferences(text) {
+  if (lastParse?.text !== text) {
+    lastParse = {text, references: parseReferences(text)};
+  }
+  return lastParse.references;
 }

@@ -12,8 +12,8 @@ import {createTimedFiles} from './timed_files';
 const PUBLISH_INTERVAL = 500;
 
 // Keeps the index of one library in step with its files. `onPublish(state)` is
-// called when rows or the scan's state have changed. No method rejects: failures
-// go to `onError`.
+// called when rows or the scan's state have changed. Its own failures go to
+// `onError` and reject nothing.
 export function createLibraryIndex({
   database,
   libraryFiles,
@@ -35,6 +35,7 @@ export function createLibraryIndex({
   let publishTimer = null;
   let activeListing = null;
   let nextListing = null;
+  let batchCount = 0;
 
   function reportError(error) {
     if (!files.isClosed()) {
@@ -176,7 +177,18 @@ export function createLibraryIndex({
         publishChanges();
       }
       await indexer.indexContent(sheet.id, file).catch(reportError);
-      await publishChanges();
+      await (batchCount > 0 ? onChange().catch(reportError) : publishChanges());
+    },
+
+    // While `editSheets` runs, saved sheets are published at intervals, as in a scan.
+    async runBatch(editSheets) {
+      batchCount++;
+      try {
+        await editSheets();
+      } finally {
+        batchCount--;
+        await publishChanges();
+      }
     },
 
     recordGroup(path) {

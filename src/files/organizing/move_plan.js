@@ -15,7 +15,7 @@ import {
 } from '../../utils/paths';
 import {createAttachmentFinder} from '../indexing/attachments';
 import {listContents} from './directory_contents';
-import {createMentionTest, createSheetEdit, inspectSheets} from './sheet_edits';
+import {createSheetEdit, inspectSheets} from './sheet_edits';
 
 const REFERENCE_PATTERN = /\[|<img/i;
 const IMAGE_PATTERN = /!\[|<img/i;
@@ -107,18 +107,12 @@ export async function planMove(context, {fromPath, toPath, task}) {
   const sheetPaths = contents.sheets.map(sheet => sheet.path);
   const {otherPaths} = contents;
   const getChanges = createRewriter({sheetPaths, otherPaths, fromPath, toPath});
-  const mayMentionItem = createMentionTest(
-    listAffectedNames(sheetPaths, fromPath, toPath),
-  );
   const requiredPaths = [];
   const linkingPaths = [];
   let linkCount = 0;
 
   function inspectText(text, path) {
-    const isCandidate =
-      REFERENCE_PATTERN.test(text) &&
-      (isPathWithin(path, fromPath) || mayMentionItem(text));
-    if (!isCandidate) {
+    if (!REFERENCE_PATTERN.test(text)) {
       return;
     }
     const {required, optional} = getChanges(text, path);
@@ -149,6 +143,8 @@ export async function planMove(context, {fromPath, toPath, task}) {
 
   const unreadPaths = await inspectSheets(context, {
     contents,
+    names: listAffectedNames(sheetPaths, fromPath, toPath),
+    isRequired: path => isPathWithin(path, fromPath),
     task,
     inspectText,
   });

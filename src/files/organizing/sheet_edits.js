@@ -1,25 +1,10 @@
 // Finds and rewrites the sheets that a rename affects.
 import {applyChanges} from '../../markdown/rewrites';
-import {decodeUrlPart} from '../../markdown/urls';
 import {FileNotFound, FolderAccess} from '../errors';
-import {foldText} from '../indexing/text_folding';
 import {editText} from '../saving/session_operations';
 import {readSheetBytes} from '../sheet_files';
 import {decodeForDisplay, decodeSheet, InvalidText} from '../text_encoding';
-
-const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
-
-// Returns a quick test of whether a text may mention one of `names`, which spares
-// most sheets a parse. It compares words, as a link may escape anything else.
-export function createMentionTest(names) {
-  const wordLists = names.map(name => foldText(name).match(WORD_PATTERN) ?? []);
-  return function mayMentionName(text) {
-    const foldedText = foldText(decodeUrlPart(text));
-    return wordLists.some(words =>
-      words.every(word => foldedText.includes(word)),
-    );
-  };
-}
+import {createMentionTest, findMentioningIds} from './mentions';
 
 // Invalid text is read lossily: it cannot be edited, but its links are reported.
 async function readFileText(libraryFiles, path) {
@@ -34,34 +19,73 @@ async function readFileText(libraryFiles, path) {
   }
 }
 
+function isIndexCurrent(row, {size, modifiedAt}) {
+  return (
+    row?.status === 'indexed' &&
+    row.size === size &&
+    row.modifiedAt === modifiedAt
+  );
+}
+
 // A sheet's latest text: unsaved, else indexed if the listing proves the index
 // current, else read from the file.
 export async function readCurrentText(
   {libraryFiles, sessions, catalog},
-  {path, size, modifiedAt},
+  sheet,
 ) {
+  const {path} = sheet;
   const [session] = sessions.listSessions(path);
   if (session?.isDirty) {
     return session.buffer.getText();
   }
-  const row = catalog.getSheet(path);
-  const isIndexCurrent =
-    row?.status === 'indexed' &&
-    row.size === size &&
-    row.modifiedAt === modifiedAt;
-  const indexedText = isIndexCurrent
+  const indexedText = isIndexCurrent(catalog.getSheet(path), sheet)
     ? await catalog.getIndexedText(path)
     : null;
   return indexedText ?? readFileText(libraryFiles, path);
 }
 
-// Calls `inspectText(text, path)` for each sheet of a result of listContents.
-// Resolves to the paths of the sheets and groups that could not be read.
-export async function inspectSheets(context, {contents, task, inspectText}) {
+// The paths of the closed `sheets` that the index proves to mention none of `names`.
+async function findUnrelatedPaths({sessions, catalog}, sheets, names) {
+  if (catalog.libraryIndex === null) {
+    return new Set();
+  }
+  const {index} = catalog.libraryIndex;
+  const openPaths = new Set(sessions.listSessions().map(({path}) => path));
+  // Read before the query, since a row that is indexed later is not in its result.
+  const rows = sheets
+    .filter(sheet => isIndexCurrent(index.getSheet(sheet.path), sheet))
+    .map(sheet => index.getSheet(sheet.path));
+  const ids = await findMentioningIds(index, names);
+  return new Set(
+    rows
+      .filter(({id, path}) => !ids.has(id) && !openPaths.has(path))
+      .map(({path}) => path),
+  );
+}
+
+// Calls `inspectText(text, path)` for each sheet of a result of listContents that
+// may mention one of `names`, or for whose path `isRequired` is true. Resolves to
+// the paths of the sheets and groups that could not be read.
+export async function inspectSheets(
+  context,
+  {contents, names, isRequired = () => false, task, inspectText},
+) {
+  const mayMentionName = createMentionTest(names);
+  const unrelatedPaths = await findUnrelatedPaths(
+    context,
+    contents.sheets,
+    names,
+  );
+  const sheets = contents.sheets.filter(
+    ({path}) => isRequired(path) || !unrelatedPaths.has(path),
+  );
   const unreadPaths = [...contents.unlistedPaths];
-  await task.runSteps(contents.sheets, async sheet => {
+  await task.runSteps(sheets, async sheet => {
     try {
-      inspectText(await readCurrentText(context, sheet), sheet.path);
+      const text = await readCurrentText(context, sheet);
+      if (isRequired(sheet.path) || mayMentionName(text)) {
+        inspectText(text, sheet.path);
+      }
     } catch (error) {
       if (error instanceof FolderAccess) {
         throw error;
@@ -90,9 +114,14 @@ export function createSheetEdit(path, getChanges) {
 
 // Applies each edit to its sheet's text as it is then. Resolves to the edits that
 // failed, or that a cancellation left out.
-export async function applySheetEdits({sessions, onError}, edits, task) {
+export async function applySheetEdits(
+  {sessions, catalog, onError},
+  edits,
+  task,
+) {
   const remainingEdits = new Set(edits);
-  await task.runSteps(edits, async edit => {
+
+  async function applyEdit(edit) {
     try {
       await sessions.runWithSession(edit.path, session =>
         editText(session, edit.getChanges),
@@ -101,6 +130,9 @@ export async function applySheetEdits({sessions, onError}, edits, task) {
     } catch (error) {
       onError(error);
     }
-  });
+  }
+
+  // Without an index the library has closed, and no edit can be applied.
+  await catalog.libraryIndex?.runBatch(() => task.runSteps(edits, applyEdit));
   return [...remainingEdits];
 }

@@ -1,17 +1,17 @@
 import {getTagRenameChanges} from '../../markdown/rewrites';
 import {listContents} from './directory_contents';
-import {createMentionTest, createSheetEdit, inspectSheets} from './sheet_edits';
+import {createSheetEdit, inspectSheets} from './sheet_edits';
 
 // Resolves to {edits, unreadPaths}, with one edit for each sheet that changes.
 export async function planTagRename(context, {oldName, newName, task}) {
-  const mayMentionTag = createMentionTest([oldName]);
   const getChanges = text => getTagRenameChanges(text, oldName, newName);
   const edits = [];
   const unreadPaths = await inspectSheets(context, {
     contents: await listContents(context.libraryFiles, '', task),
+    names: [oldName],
     task,
     inspectText(text, path) {
-      if (mayMentionTag(text) && getChanges(text).length > 0) {
+      if (getChanges(text).length > 0) {
         edits.push(createSheetEdit(path, getChanges));
       }
     },
