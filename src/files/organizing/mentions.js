@@ -1,6 +1,6 @@
 // Quick tests of whether a sheet may mention a name, which spare most sheets a
 // read and a parse. They compare words, as a link may escape anything else.
-import {selectMatchingSheetIds} from '../../database/index/search';
+import {selectSheetIdsWithTerms} from '../../database/index/search';
 import {decodeUrlPart} from '../../markdown/urls';
 import {foldText} from '../indexing/text_folding';
 
@@ -27,7 +27,7 @@ export function createMentionTest(names) {
 export async function findMentioningIds(index, names) {
   const idLists = await Promise.all(
     [...names.map(listWords), ['%']].map(terms =>
-      index.runQuery(selectMatchingSheetIds, {
+      index.runQuery(selectSheetIdsWithTerms, {
         terms,
         includesNames: false,
         limit: NO_LIMIT,

@@ -1,6 +1,8 @@
 import {decodeSheet} from '../../../src/files/text_encoding';
 import {openTestCatalog, scanTestCatalog} from '../../support/catalog';
 
+afterEach(() => jest.useRealTimers());
+
 describe('recordSheet', () => {
   it('lists a new sheet at once', async () => {
     const {saveSheet, listPaths} = await scanTestCatalog({});
@@ -163,4 +165,23 @@ it('shows a recorded group at once', async () => {
   catalog.recordGroup('Novel');
 
   expect(catalog.groups).toMatchObject([{path: 'Novel', parentPath: null}]);
+});
+
+it('publishes the sheets saved in a batch together', async () => {
+  // A stopped clock never reaches the interval between publications.
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
+  const {catalog, saveSheet} = await scanTestCatalog({'A.md': '', 'B.md': ''});
+  const listExcerpts = () => catalog.sheets.map(sheet => sheet.excerpt);
+  let excerptsInBatch;
+
+  await catalog.libraryIndex.runBatch(async () => {
+    await saveSheet('A.md', 'one');
+    await saveSheet('B.md', 'two');
+    excerptsInBatch = listExcerpts();
+  });
+
+  expect([excerptsInBatch, listExcerpts()]).toEqual([
+    ['', ''],
+    ['one', 'two'],
+  ]);
 });

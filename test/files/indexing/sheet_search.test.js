@@ -105,6 +105,34 @@ it('pages through every result once', async () => {
   expect([paths.length, new Set(paths).size]).toEqual([25, 25]);
 });
 
+describe('with more matches than are ranked', () => {
+  const FILES = Object.fromEntries(
+    Array.from({length: 230}, (_, index) => [
+      `${index}.md`,
+      index === 0 ? 'the north shore' : 'shore to the north',
+    ]),
+  );
+
+  it('still ranks the phrase first', async () => {
+    const {catalog} = await scanTestCatalog(FILES);
+
+    expect((await searchNames(catalog, 'north shore'))[0]).toBe('0');
+  });
+
+  it('pages through every result once', async () => {
+    const {catalog} = await scanTestCatalog(FILES);
+    const paths = [];
+
+    for (const offset of [0, 100, 200]) {
+      const query = 'north shore';
+      const page = await catalog.searchSheets({query, offset, count: 100});
+      paths.push(...page.results.map(result => result.sheet.path));
+    }
+
+    expect(paths.sort()).toEqual(Object.keys(FILES).sort());
+  });
+});
+
 describe('a result', () => {
   it('has a snippet without markup', async () => {
     const {snippet} = await searchOneSheet(
