@@ -34,10 +34,13 @@ function createRemoteSheet() {
 `;
 }
 
-async function openExport(files) {
+async function editAndOpenExport(files) {
   preview = await openPreview({browser, files});
   const {page} = preview;
   await page.getByRole('button', {name: 'Plan', exact: true}).click();
+  const sheetText = preview.editorFrame.getByRole('textbox');
+  await sheetText.press('Control+End');
+  await sheetText.pressSequentially(' Edited.');
   await page.getByRole('button', {name: 'More'}).click();
   await page.getByRole('menuitem', {name: 'Export'}).click();
   return {page, previewFrame: page.frameLocator('iframe[title="Preview"]')};
@@ -65,8 +68,8 @@ afterAll(async () => {
   server.close();
 });
 
-it('makes no request to preview, export or open a sheet full of remote content', async () => {
-  const {page, previewFrame} = await openExport({
+it('makes no request to open, edit, preview or export a sheet full of remote content', async () => {
+  const {page, previewFrame} = await editAndOpenExport({
     'Plan.md': createRemoteSheet(),
     'remote.svg': `<svg xmlns="http://www.w3.org/2000/svg"><image href="${origin}/svg.png" width="9" height="9"/></svg>`,
   });
@@ -88,7 +91,7 @@ it('makes no request to preview, export or open a sheet full of remote content',
 }, 120000);
 
 it('shows one sheet of paper for each page of the preview', async () => {
-  const {page, previewFrame} = await openExport({
+  const {page, previewFrame} = await editAndOpenExport({
     'Plan.md': '# One\n\na\n\n# Two\n\nb\n\n# Three\n\nc',
   });
 

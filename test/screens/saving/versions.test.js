@@ -6,6 +6,7 @@ import {
   pressButton,
   pressControl,
 } from '../../support/interactions';
+import {renameItem} from '../../support/organizing';
 
 async function renderEditedSheet() {
   const app = await renderWithSheet({files: {'Plan.md': '# left at dawn'}});
@@ -24,6 +25,16 @@ describe('taking versions', () => {
     expect(await app.listVersions()).toEqual([
       {reason: 'interval', text: 'one'},
     ]);
+  });
+
+  it('keeps versions with a renamed sheet', async () => {
+    const app = await renderWithSheet();
+    await app.runShortcut('saveVersion');
+
+    await renameItem('More', 'Outline');
+    await app.runShortcut('showVersions');
+
+    expect(screen.getByText('Saved by you')).toBeOnTheScreen();
   });
 
   it('takes none of a sheet that is only read', async () => {
