@@ -140,6 +140,16 @@ module.exports = [
     },
   },
   {
+    name: 'delete_progress',
+    async runSteps(app) {
+      await app.waitForLibrary();
+      await app.selectCollection('Novel');
+      await app.addFault('stalledList');
+      await app.selectMenuItem('Group actions', 'Delete');
+      await app.waitForText('Checking the group');
+    },
+  },
+  {
     name: 'delete_confirmation',
     hasSystemOverlay: true,
     async runSteps(app) {
