@@ -77,6 +77,10 @@ it.each([
   ['link', 'a ‸', 'a [‸]()'],
   ['link', '«https://example.org»', '[‸](https://example.org)'],
   ['link', '[si‸te](https://example.org)', 'si‸te'],
+  ['link', '[site‸]()', '[site](‸)'],
+  ['link', '[site](https://example.org‸)', '[site](https://example.org)‸'],
+  ['link', '[site](‸)', 'site‸'],
+  ['footnote', 'a[^n] b\n\n[^n]: c‸', 'a[^n]‸ b\n\n[^n]: c'],
   ['footnote', 'a‸', 'a[^1]\n\n[^1]: ‸'],
   ['footnote', 'a‸ b[^7]\n\n[^7]: c\n', 'a[^8] b[^7]\n\n[^7]: c\n\n[^8]: ‸'],
   ['footnote', 'a[^1]‸\n\n[^1]: b', 'a‸\n\n[^1]: b'],
@@ -107,9 +111,10 @@ it.each([
 
 it.each([
   ['‸', 'IMAGE\n\n‸'],
-  ['a‸b\nc', 'ab\n\nIMAGE\n\n‸c'],
-  ['a\n\n‸\n\nb', 'a\n\nIMAGE\n\n‸b'],
-  ['«a»\n\nb', 'a\n\nIMAGE\n\n‸b'],
+  ['a‸b\nc', 'ab\n\nIMAGE\n\n‸\n\nc'],
+  ['a\n\n‸\n\nb', 'a\n\nIMAGE\n\n‸\n\nb'],
+  ['«a»\n\n# b', 'a\n\nIMAGE\n\n‸\n\n# b'],
+  ['a‸\n', 'a\n\nIMAGE\n\n‸'],
   ['```\na‸\n```', '```\na\n```\n\nIMAGE\n\n‸'],
 ])('inserts a block between blank lines in %j', (input, expected) => {
   expect(applyCommand(state => insertBlock(state, 'IMAGE'), input)).toBe(

@@ -11,6 +11,7 @@ const COMMAND_IDS_IN_CODE_BLOCK = ['code', 'indent', 'outdent', 'undo', 'redo'];
 // Active when the cursor is inside the node or at either of its ends.
 const COMMAND_ID_BY_NODE_NAME = {
   FencedCode: 'code',
+  FootnoteDefinition: 'footnote',
   FootnoteReference: 'footnote',
   SetextHeading1: 'heading1',
   SetextHeading2: 'heading2',

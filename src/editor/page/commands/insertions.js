@@ -34,13 +34,30 @@ function getNextFootnoteNumber(doc) {
   return labels.reduce((max, [, label]) => Math.max(max, Number(label)), 0) + 1;
 }
 
-// Adds a reference and moves to its note, at the end of the document. Removing
-// a reference keeps the note's text.
+// The end of the first reference to the note at the cursor, or null.
+function findReferenceEnd(state) {
+  const {head} = state.selection.main;
+  const note = findEnclosingNode(state, ['FootnoteDefinition'], head);
+  if (!note) {
+    return null;
+  }
+  const {from, to} = note.getChild('FootnoteLabel');
+  const reference = `[^${state.sliceDoc(from, to)}]`;
+  const offset = state.sliceDoc(0, note.from).indexOf(reference);
+  return offset === -1 ? null : offset + reference.length;
+}
+
+// Adds a reference and moves to its note, at the end of the document; in a note,
+// moves back to its reference. Removing a reference keeps the note's text.
 export function toggleFootnote(state) {
   const {from, to} = state.selection.main;
   const node = findEnclosingNode(state, ['FootnoteReference'], from, to);
   if (node) {
     return {changes: createDeletion(node)};
+  }
+  const referenceEnd = findReferenceEnd(state);
+  if (referenceEnd !== null) {
+    return {selection: {anchor: referenceEnd}};
   }
   const reference = `[^${getNextFootnoteNumber(state.doc)}]`;
   const citation = state.changes({

@@ -27,12 +27,27 @@ function removeLink(node) {
   };
 }
 
+// At the end of a finished part, the writer moves on: from the label to an empty
+// address, and from the address to the text after the link. Otherwise null.
+function getNextPartOffset(node, {empty, head}) {
+  const [opening, labelEnd, addressStart, addressEnd] =
+    node.getChildren('LinkMark');
+  if (!empty || !addressEnd) {
+    return null;
+  }
+  if (addressStart.to < addressEnd.from) {
+    return head === addressEnd.from ? node.to : null;
+  }
+  return head === labelEnd.from && head > opening.to ? addressStart.to : null;
+}
+
 // The cursor lands in the part that is still empty: the label or the address.
 export function toggleLink(state) {
   const {main} = state.selection;
   const linkNode = findEnclosingNode(state, ['Link'], main.from, main.to);
   if (linkNode && isCompleteLink(linkNode)) {
-    return removeLink(linkNode);
+    const anchor = getNextPartOffset(linkNode, main);
+    return anchor === null ? removeLink(linkNode) : {selection: {anchor}};
   }
   const {from, to} =
     findEnclosingNode(state, ['URL'], main.from, main.to) ??

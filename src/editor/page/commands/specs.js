@@ -34,12 +34,6 @@ export function trimRange(state, from, to) {
   return {from: trimmedFrom, to: trimmedFrom + text.trim().length};
 }
 
-// The line breaks to add after `offset` so that a blank line follows it.
-function getMissingBreaksAfter(doc, offset) {
-  const [breaks] = /^\n*/.exec(doc.sliceString(offset, offset + 2));
-  return '\n\n'.slice(breaks.length);
-}
-
 // The line breaks to add at `offset` so that a new block can start there.
 export function getMissingBreaksBefore(doc, offset) {
   const text = doc.sliceString(Math.max(0, offset - 2), offset);
@@ -47,13 +41,17 @@ export function getMissingBreaksBefore(doc, offset) {
   return breaks.length === offset ? '' : '\n\n'.slice(breaks.length);
 }
 
-// Inserts `markdown` at `offset` between blank lines, with the cursor after them.
+// Inserts `markdown` at `offset` between blank lines. The cursor gets an empty
+// paragraph after it, so that typing does not join the block that follows.
 export function createBlockSpec(doc, offset, markdown) {
   const block = getMissingBreaksBefore(doc, offset) + markdown;
+  const textAfter = doc.sliceString(offset, offset + 4);
+  const [breaks] = /^\n*/.exec(textAfter);
+  const expectedBreaks = breaks === textAfter ? '\n\n' : '\n\n\n\n';
   return {
     changes: {
       from: offset,
-      insert: block + getMissingBreaksAfter(doc, offset),
+      insert: block + expectedBreaks.slice(breaks.length),
     },
     selection: {anchor: offset + block.length + 2},
   };
