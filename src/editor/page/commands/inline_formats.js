@@ -43,7 +43,7 @@ export function isInEmptyPair(state, {marker}) {
 }
 
 // "**word |**" is not bold, because a closing marker cannot follow a space.
-function closeAfterSpace(state, {marker}) {
+export function closeAfterSpace(state, {marker}) {
   const {head} = state.selection.main;
   const {contentFrom} = getLineAt(state.doc, head);
   const textBefore = state.sliceDoc(Math.min(contentFrom, head), head);

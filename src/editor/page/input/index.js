@@ -3,6 +3,7 @@ import {EditorState} from '@codemirror/state';
 import {EditorView, keymap} from '@codemirror/view';
 import {linkSelectionToUrl} from '../commands/links';
 import {deleteBlockMarker, insertLineBreak} from './block_markers';
+import {insertAfterFence, leaveClosingMarkup} from './closing_markup';
 import {completionExtensions} from './completion';
 import {nulFilter, smartDashFilter} from './text_filters';
 
@@ -31,7 +32,10 @@ export const editingExtensions = [
   keymap.of([
     {
       key: 'Enter',
-      run: view => dispatchInput(view, insertLineBreak(view.state), 'input'),
+      run(view) {
+        dispatchInput(view, leaveClosingMarkup(view.state), 'input');
+        return dispatchInput(view, insertLineBreak(view.state), 'input');
+      },
       shift: insertNewline,
     },
     {
@@ -49,6 +53,12 @@ export const editingExtensions = [
       return dispatchInput(view, spec, 'input.paste');
     },
   }),
+  EditorView.inputHandler.of(
+    (view, from, to, text) =>
+      from === to &&
+      !view.composing &&
+      dispatchInput(view, insertAfterFence(view.state, text), 'input.type'),
+  ),
   nulFilter,
   smartDashFilter,
   completionExtensions,
