@@ -52,15 +52,18 @@ it.each([
   },
 );
 
-it('accepts the first suggestion on Return', async () => {
-  const editor = await typeWithSuggestions('‸', '[[m');
-  await editor.page.getByRole('option', {name: 'Marit'}).waitFor();
+it.each([
+  ['accepts the first sheet', '[[m', '[[Marit]]‸'],
+  ['keeps a tag as it was typed', 'a #no', 'a #no\n‸'],
+])('Return %s', async (_, text, expected) => {
+  const editor = await typeWithSuggestions('‸', text);
+  await editor.page.getByRole('option').first().waitFor();
   // CodeMirror ignores keys for a moment after the list opens.
   await editor.page.clock.setSystemTime(Date.now() + 1000);
 
   await editor.page.keyboard.press('Enter');
 
-  await expectMarkedText(editor, '[[Marit]]‸');
+  await expectMarkedText(editor, expected);
 });
 
 it.each([

@@ -1,7 +1,10 @@
 import {
   acceptCompletion,
   autocompletion,
+  closeCompletion,
   insertCompletionText,
+  selectedCompletion,
+  selectedCompletionIndex,
 } from '@codemirror/autocomplete';
 import {Prec} from '@codemirror/state';
 import {keymap, tooltips} from '@codemirror/view';
@@ -92,7 +95,21 @@ function getTooltipSpace() {
   };
 }
 
+// A typed tag is complete as it stands, so Return takes only a suggestion that
+// the writer has moved to. Returns false, so that the line break follows.
+function dismissUnchosenTag(view) {
+  const {state} = view;
+  if (
+    selectedCompletion(state)?.kind === 'tag' &&
+    selectedCompletionIndex(state) === 0
+  ) {
+    closeCompletion(view);
+  }
+  return false;
+}
+
 export const completionExtensions = [
+  Prec.highest(keymap.of([{key: 'Enter', run: dismissUnchosenTag}])),
   tooltips({tooltipSpace: getTooltipSpace}),
   autocompletion({override: [requestSuggestions], icons: false}),
   Prec.highest(keymap.of([{key: 'Tab', run: acceptCompletion}])),
