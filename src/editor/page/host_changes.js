@@ -30,7 +30,7 @@ export async function applyHostChanges(
   if (!isCurrent() || (isUndoable && record.state.readOnly)) {
     return {isApplied: false};
   }
-  workspace.updateRecord(record, {
+  workspace.updateRecordKeepingPosition(record, {
     changes,
     annotations: isUndoable
       ? isolateHistory.of('full')

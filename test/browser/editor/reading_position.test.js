@@ -102,8 +102,12 @@ it('survives a document switch', async () => {
   await expectTopParagraph(editor, 200);
 });
 
-it('survives a reload that adds text above', async () => {
+it.each([
+  ['with', 'focusEditor'],
+  ['without', 'blurEditor'],
+])('survives a reload that adds text above, %s the focus', async (_, type) => {
   const editor = await openAtMiddle();
+  await editor.sendMessage(type);
 
   await editor.sendRequest('applyChanges', {
     documentId: DOCUMENT_ID,

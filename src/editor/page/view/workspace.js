@@ -143,6 +143,15 @@ export function createWorkspace({
       }
     },
 
+    // CodeMirror anchors the scroll position only while it has the focus.
+    updateRecordKeepingPosition(record, spec) {
+      if (record === shownRecord) {
+        preservePosition(() => this.updateRecord(record, spec));
+      } else {
+        this.updateRecord(record, spec);
+      }
+    },
+
     setViewOptions(record, viewOptions) {
       const isTypewriterStarting =
         viewOptions.typewriter && !record.viewOptions.typewriter;
