@@ -8,6 +8,13 @@ it.each([
   ['can match case', 'Sea sea', {query: 'sea', isCaseSensitive: true}, [4]],
   ['reads the query literally', 'a.* ab', {query: 'a.*'}, [0]],
   ['matches either normalization form', 'e\u0301 é', {query: 'é'}, [0, 3]],
+  ['matches either apostrophe', "it’s it's", {query: "it's"}, [0, 5]],
+  [
+    'tells apostrophes apart with case',
+    "it’s it's",
+    {query: "it's", isCaseSensitive: true},
+    [5],
+  ],
   ['does not split an accent from its letter', 'e\u0301 e', {query: 'e'}, [3]],
   [
     'finds whole words in any script',

@@ -6,6 +6,11 @@ function escapePattern(text) {
   return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 }
 
+// Keyboards type either apostrophe, whichever the text has.
+function matchEitherApostrophe(source) {
+  return source.replace(/['’]/g, "['’]");
+}
+
 // Returns the search for a setSearchQuery payload, or null for an empty query.
 // CodeMirror's SearchCursor normalizes one character at a time, which is too
 // slow to count the matches of a novel at each keystroke.
@@ -18,7 +23,10 @@ export function compileSearch({query, isCaseSensitive, isWholeWord}) {
     query.normalize('NFC'),
     query.normalize('NFD'),
   ]);
-  const source = [...forms].map(escapePattern).join('|');
+  const exactSource = [...forms].map(escapePattern).join('|');
+  const source = isCaseSensitive
+    ? exactSource
+    : matchEitherApostrophe(exactSource);
   // A match never separates a letter from its combining marks.
   const flags = isCaseSensitive ? 'gu' : 'giu';
   return {pattern: new RegExp(`(?:${source})(?!\\p{M})`, flags), isWholeWord};
