@@ -10,6 +10,8 @@ const Editor = types
     // Changing it remounts the web view.
     pageKey: 0,
     hasFocus: false,
+    // True while a screen that a keyboard shortcut opened has the focus.
+    shouldRestoreFocus: false,
     activeCommandIds: types.frozen([]),
     disabledCommandIds: types.frozen([]),
   })
@@ -127,6 +129,10 @@ const Editor = types
               options && channel.sendMessage('setViewOptions', options),
             {equals: comparer.structural},
           ),
+          reaction(
+            () => root.navigation.currentScreenName,
+            screenName => screenName === 'Workspace' && self.restoreFocus(),
+          ),
         ];
       },
 
@@ -175,6 +181,19 @@ const Editor = types
           HOST_COMMAND_HANDLERS[commandId](root);
         } else {
           self.sendMessage('runCommand', {commandId});
+        }
+      },
+
+      // Shortcuts reach only a focused page, so the focus returns after a screen.
+      runShortcut(commandId) {
+        self.runCommand(commandId);
+        self.shouldRestoreFocus = root.navigation.hasModalScreen();
+      },
+
+      restoreFocus() {
+        if (self.shouldRestoreFocus) {
+          self.shouldRestoreFocus = false;
+          self.focusEditor();
         }
       },
 

@@ -34,7 +34,10 @@ const Find = LibraryScoped.named('Find')
             () => editor.sendMessage('setSearchQuery', self.pageQuery),
             {equals: comparer.structural},
           ),
-          reaction(() => layout.isEditorVisible, self.closeFind),
+          reaction(
+            () => layout.isEditorVisible,
+            () => self.updateFields({isOpen: false}),
+          ),
           () => applySnapshot(self, {}),
         ].forEach(self.addScopeDisposer);
       },
@@ -44,8 +47,10 @@ const Find = LibraryScoped.named('Find')
         self.focusRequestCount++;
       },
 
+      // The editor shows the selected match only while it has the focus.
       closeFind() {
         self.isOpen = false;
+        editor.focusEditor();
       },
 
       updateFields(fields) {

@@ -17,6 +17,9 @@ const Navigation = types
         : [];
 
     return {
+      // Unlike currentScreenName, it is current directly after openScreen.
+      hasModalScreen: () => getRoutes().length > 1,
+
       updateCurrentScreen() {
         self.currentScreenName = getRoutes().at(-1)?.name ?? null;
       },

@@ -179,8 +179,9 @@ const Search = LibraryScoped.named('Search')
       }),
 
       openQuickOpenMatch(path) {
+        const shouldFocus = root.editor.shouldRestoreFocus;
         root.navigation.closeScreen('QuickOpen');
-        return root.tabs.openSheet(path);
+        return root.tabs.openSheet(path, {shouldFocus});
       },
     };
   });

@@ -18,7 +18,7 @@ export function createPageHandlers(root) {
     ),
     commandStateChanged: root.editor.setPageState,
     focusChanged: root.editor.setPageState,
-    commandRequested: ({commandId}) => root.editor.runCommand(commandId),
+    commandRequested: ({commandId}) => root.editor.runShortcut(commandId),
     searchStateChanged: payload => root.find.setMatches(payload),
     tableCellTapped: createTabHandler((tab, payload) =>
       root.tableEditor.openTable(tab, payload),

@@ -1,0 +1,53 @@
+// Typing continues after a bar or a screen has had the keyboard.
+import {waitUntil} from '../../support/editor_host';
+import {TABLET_VIEWPORT} from '../../support/preview';
+import {setUpPreviewSuite} from '../../support/preview_suite';
+
+const openApp = setUpPreviewSuite();
+
+async function openFocusedSheet() {
+  const app = await openApp({
+    files: {'One.md': 'first word', 'Two.md': 'two'},
+    viewport: TABLET_VIEWPORT,
+  });
+  await app.openSheet('One');
+  await app.sheetText.focus();
+  return app;
+}
+
+async function expectTypingResult(app, path, expectedText) {
+  await app.editorFrame.locator('.cm-focused').waitFor();
+  await app.page.keyboard.type('!');
+  await waitUntil(() => expect(app.readLibraryFile(path)).toBe(expectedText));
+}
+
+it('types over the match after Find closes', async () => {
+  const app = await openFocusedSheet();
+  await app.page.keyboard.press('Control+f');
+  await app.page.getByRole('textbox', {name: 'Find'}).fill('word');
+  await app.page.getByText('1 of 1').first().waitFor();
+
+  await app.tapButton('Done');
+
+  await expectTypingResult(app, 'One.md', 'first !');
+});
+
+it('types in the sheet that the Quick Open shortcut led to', async () => {
+  const app = await openFocusedSheet();
+  await app.page.keyboard.press('Control+o');
+  await app.page.locator('input:focus').fill('two');
+
+  await app.page.keyboard.press('Enter');
+
+  await app.editorFrame.getByText('two').waitFor();
+  await expectTypingResult(app, 'Two.md', '!two');
+});
+
+it('types on after the Dashboard that a shortcut opened', async () => {
+  const app = await openFocusedSheet();
+  await app.page.keyboard.press('Control+Shift+d');
+
+  await app.tapButton('Done');
+
+  await expectTypingResult(app, 'One.md', '!first word');
+});
