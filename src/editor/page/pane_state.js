@@ -2,7 +2,7 @@ import {Compartment, EditorState} from '@codemirror/state';
 import {EditorView} from '@codemirror/view';
 import {documentContext} from './context';
 import {editingExtensions, readOnlyExtensions} from './input';
-import {lineEndCursorFilter} from './input/closing_markup';
+import {lineEdgeCursorFilter} from './input/markup_edges';
 import {markdownSupport} from './language';
 import {
   createFoldEffects,
@@ -26,7 +26,7 @@ function createClassExtension(className) {
 const RAW_PANE = [rawExtensions, createClassExtension('pane-raw')];
 const FORMATTED_PANE = [
   formattedExtensions,
-  lineEndCursorFilter,
+  lineEdgeCursorFilter,
   createClassExtension('pane-formatted'),
 ];
 

@@ -3,7 +3,7 @@ import {EditorState} from '@codemirror/state';
 import {EditorView, keymap} from '@codemirror/view';
 import {linkSelectionToUrl} from '../commands/links';
 import {deleteBlockMarker, insertLineBreak} from './block_markers';
-import {insertAfterFence, leaveClosingMarkup} from './closing_markup';
+import {insertAfterFence, leaveMarkupEdge} from './markup_edges';
 import {completionExtensions} from './completion';
 import {nulFilter, smartDashFilter} from './text_filters';
 
@@ -33,7 +33,7 @@ export const editingExtensions = [
     {
       key: 'Enter',
       run(view) {
-        dispatchInput(view, leaveClosingMarkup(view.state), 'input');
+        dispatchInput(view, leaveMarkupEdge(view.state), 'input');
         return dispatchInput(view, insertLineBreak(view.state), 'input');
       },
       shift: insertNewline,

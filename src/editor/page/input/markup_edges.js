@@ -1,4 +1,4 @@
-// Keeps typed text and line breaks out of the markup that closes a construct.
+// Keeps typed text and line breaks out of the markup around a construct.
 import {EditorState} from '@codemirror/state';
 import {closeAfterSpace, INLINE_FORMATS} from '../commands/inline_formats';
 import {areRangesTouching, getRevealedRange} from '../rendering/reveal';
@@ -16,6 +16,10 @@ const FENCE_MARK_NAMES = {
   FrontMatter: 'FrontMatterMark',
 };
 
+function isSpanOrLink({name}) {
+  return name === 'Link' || SPAN_NAMES.includes(name);
+}
+
 function isAtClosingMarkup(node, offset) {
   if (node.name === 'Link') {
     const [, labelEnd, , addressEnd] = node.getChildren('LinkMark');
@@ -24,45 +28,58 @@ function isAtClosingMarkup(node, offset) {
   return SPAN_NAMES.includes(node.name) && offset === node.lastChild.from;
 }
 
-// The outermost inline node that has only closing markup after `offset`, or null.
-function findClosingNode(state, offset) {
-  return getEnclosingNodes(state, offset).reduceRight(
-    (closingNode, node) =>
-      isAtClosingMarkup(node, closingNode?.to ?? offset) ? node : closingNode,
-    null,
-  );
+function isAtOpeningMarkup(node, offset) {
+  return isSpanOrLink(node) && offset === node.firstChild.to;
 }
 
-// The step before Return: moves the cursor out of the spans that end at it.
-export function leaveClosingMarkup(state) {
+// The offset outside the inline nodes that have only markup between `offset` and
+// their end or their start. Null when there is no such node.
+function findOuterOffset(state, offset) {
+  const nodes = getEnclosingNodes(state, offset);
+  const to = nodes.reduceRight(
+    (end, node) => (isAtClosingMarkup(node, end) ? node.to : end),
+    offset,
+  );
+  const from = nodes.reduceRight(
+    (start, node) => (isAtOpeningMarkup(node, start) ? node.from : start),
+    offset,
+  );
+  return [to, from].find(outerOffset => outerOffset !== offset) ?? null;
+}
+
+// The step before Return: moves the cursor out of the spans whose edge it is at.
+export function leaveMarkupEdge(state) {
   const {empty, head} = state.selection.main;
   if (!empty || isInVerbatimBlock(state, head)) {
     return null;
   }
-  const node = findClosingNode(state, head);
-  return node
-    ? {selection: {anchor: node.to}}
-    : FORMATS.map(format => closeAfterSpace(state, format)).find(Boolean) ??
-        null;
+  const anchor = findOuterOffset(state, head);
+  if (anchor !== null) {
+    return {selection: {anchor}};
+  }
+  const specs = FORMATS.map(format => closeAfterSpace(state, format));
+  return specs.find(Boolean) ?? null;
 }
 
-// A tap beside a line that ends in hidden markup lands before that markup, where
-// typing would change a link's target. This moves the cursor to the line's end.
-export const lineEndCursorFilter = EditorState.transactionFilter.of(
+// A tap beside a line that starts or ends in hidden markup lands inside that markup,
+// where typing would change a link's target. This moves the cursor outside it.
+export const lineEdgeCursorFilter = EditorState.transactionFilter.of(
   transaction => {
     const {startState, newSelection, docChanged} = transaction;
     const {empty, head} = newSelection.main;
     if (docChanged || !empty || !transaction.isUserEvent('select')) {
       return transaction;
     }
-    const node = findClosingNode(startState, head);
+    const anchor = findOuterOffset(startState, head);
+    const line = getLineAt(startState.doc, head);
+    if (anchor !== line.contentFrom && anchor !== line.to) {
+      return transaction;
+    }
     const revealedRange = getRevealedRange(startState);
-    const endsInHiddenMarkup =
-      node?.to === startState.doc.lineAt(head).to &&
-      !(revealedRange && areRangesTouching(revealedRange, node));
-    return endsInHiddenMarkup
-      ? [transaction, {selection: {anchor: node.to}}]
-      : transaction;
+    const span = getEnclosingNodes(startState, head).find(isSpanOrLink);
+    return revealedRange && areRangesTouching(revealedRange, span)
+      ? transaction
+      : [transaction, {selection: {anchor}}];
   },
 );
 

@@ -7,6 +7,7 @@ it.each([
   ['==**a‸**==', '==**a**==\n‸'],
   ['**a ‸**', '**a** \n‸'],
   ['[a](https://example.org‸)', '[a](https://example.org)\n‸'],
+  ['a **‸b**', 'a \n‸**b**'],
   ['**a‸b**', '**a\n‸b**'],
   ['```\n*a ‸*\n```', '```\n*a \n‸*\n```'],
 ])('Return in %j gives %j', async (markedText, expected) => {
@@ -27,6 +28,15 @@ it.each(['[[Plan]]', '[a](https://example.org)', '**a *b***'])(
     await expectMarkedText(editor, `one\n\n${line}‸`);
   },
 );
+
+it('puts the cursor before hidden markup on a tap before the line', async () => {
+  const editor = await openEditor('[[Plan]] a\n\nb‸');
+  const {y, height} = await editor.page.getByText('Plan').boundingBox();
+
+  await editor.page.mouse.click(4, y + height / 2);
+
+  await expectMarkedText(editor, '‸[[Plan]] a\n\nb');
+});
 
 it('lets an arrow key enter markup that shows', async () => {
   const editor = await openEditor('a **b*‸*');
