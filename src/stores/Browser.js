@@ -68,6 +68,13 @@ const Browser = SheetListing.named('Browser').actions(self => {
       self.selectCollection(self.parentCollection);
     },
 
+    // A new sheet has no tag and no pin, so only All Sheets or a group lists it.
+    leaveFilter() {
+      if (!['all', 'group'].includes(self.collection.kind)) {
+        self.selectCollection(ALL_SHEETS);
+      }
+    },
+
     // Filters the Library by a tag, and brings it into view.
     showTag(tagName) {
       self.selectCollection({kind: 'tag', name: getComparisonKey(tagName)});

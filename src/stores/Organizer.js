@@ -130,6 +130,7 @@ const Organizer = LibraryScoped.named('Organizer')
           },
         });
         if (isConfirmed) {
+          root.browser.leaveFilter();
           const openSheet = () =>
             root.tabs.openSheet(result.path, {shouldFocus: true});
           yield runOperation(openSheet, 'open', result.path);

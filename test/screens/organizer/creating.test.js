@@ -2,9 +2,11 @@ import {screen} from '@testing-library/react-native';
 import {expectWarnings} from '../../support/console_output';
 import {
   enterText,
+  performAction,
   pressButton,
   selectMenuItem,
 } from '../../support/interactions';
+import {listSheetNames} from '../../support/library_pane';
 import {
   failFileCalls,
   getAlertText,
@@ -62,6 +64,19 @@ describe('New sheet', () => {
     await createItem('New sheet', 'Plan.md');
 
     expect(readLibrary(app)).toEqual({'Plan.md': ''});
+  });
+
+  it('lists a sheet that was created under a tag filter', async () => {
+    const app = await renderApp({files: {'One.md': '#draft'}});
+    await app.openSheet('One');
+    await performAction(() =>
+      app.editorPage.sendMessage('tagTapped', {tagName: 'draft'}),
+    );
+
+    await createItem('New sheet', 'Two');
+    await pressButton('Back');
+
+    expect(listSheetNames()).toContain('Two');
   });
 
   it('creates the sheet in the selected group', async () => {
