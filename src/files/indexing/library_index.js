@@ -9,7 +9,16 @@ import {createTimeSlicer} from './time_slicer';
 import {createTimedFiles} from './timed_files';
 
 // Each publication re-sorts the visible list, so a scan publishes at intervals.
-const PUBLISH_INTERVAL = 500;
+// They grow with the library, which keeps the time of a scan linear in its size.
+const MIN_PUBLISH_INTERVAL = 500;
+const PUBLISH_INTERVAL_PER_SHEET = 0.2;
+
+function getPublishInterval(sheetCount) {
+  return Math.max(
+    MIN_PUBLISH_INTERVAL,
+    sheetCount * PUBLISH_INTERVAL_PER_SHEET,
+  );
+}
 
 // Keeps the index of one library in step with its files. `onPublish(state)` is
 // called when rows or the scan's state have changed. Its own failures go to
@@ -54,7 +63,10 @@ export function createLibraryIndex({
 
   async function onChange() {
     if (!files.isClosed()) {
-      publishTimer ??= setTimeout(publishChanges, PUBLISH_INTERVAL);
+      publishTimer ??= setTimeout(
+        publishChanges,
+        getPublishInterval(index.getSheetCount()),
+      );
       if (index.isFlushDue()) {
         await index.flushChanges();
       }
