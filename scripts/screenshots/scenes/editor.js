@@ -112,6 +112,7 @@ module.exports = [
     await openSeveralSheets(app);
     if (!app.device.isTablet) {
       await app.selectMenuItem('More', 'Open Sheets');
+      await app.getControl('button', 'Close A slow morning').waitFor();
     }
   }),
   createEditorScene(

@@ -7,13 +7,14 @@ const THEME_NAMES = [
   'Typewriter',
 ];
 
-function createPageScene(name, buttonNames, options) {
+function createPageScene(name, buttonNames, expectedText, options) {
   return {
     name,
     async runSteps(app) {
       for (const buttonName of ['Settings', ...buttonNames]) {
         await app.tapButton(buttonName);
       }
+      await app.waitForText(expectedText);
     },
     ...options,
   };
@@ -46,12 +47,18 @@ function createThemeScenes(themeName) {
 }
 
 module.exports = [
-  createPageScene('settings_main', [], {checksLayout: true}),
-  createPageScene('settings_font', [/^Font/]),
-  createPageScene('settings_colors', ['Colours'], {checksLayout: true}),
-  createPageScene('settings_reading_speed', [/^Reading speed/]),
-  createPageScene('settings_shortcuts', ['Keyboard Shortcuts']),
-  createPageScene('settings_about', ['About']),
-  createPageScene('settings_licenses', ['About', 'Licences']),
+  createPageScene('settings_main', [], 'Line spacing', {checksLayout: true}),
+  createPageScene('settings_font', [/^Font/], 'Text font'),
+  createPageScene('settings_colors', ['Colours'], 'Reset Colours', {
+    checksLayout: true,
+  }),
+  createPageScene('settings_reading_speed', [/^Reading speed/], 'From 50'),
+  createPageScene(
+    'settings_shortcuts',
+    ['Keyboard Shortcuts'],
+    'hardware keyboard',
+  ),
+  createPageScene('settings_about', ['About'], 'Privacy'),
+  createPageScene('settings_licenses', ['About', 'Licences'], 'OFL-1.1'),
   ...THEME_NAMES.flatMap(createThemeScenes),
 ];

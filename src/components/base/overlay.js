@@ -53,6 +53,9 @@ const useStyles = createStylesHook(colors => ({
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: 16,
+    // A shadow alone does not show on a dark scrim.
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: '0 12px 48px rgba(0, 0, 0, 0.25)',
   },

@@ -1,16 +1,13 @@
 import {observer} from 'mobx-react';
-import {ActivityIndicator} from 'react-native';
 import {EXPORT_FORMATS} from '../../export/formats';
 import {useAnnouncement} from '../base/announcement';
 import Button from '../base/button';
-import ProgressRing from '../base/progress_ring';
+import ProgressIndicator from '../base/progress_indicator';
 import StatusRow from '../base/status_row';
 import {useStore} from '../base/store_context';
-import {useTheme} from '../base/theme_context';
 
-// While a file is being made, its progress takes the button's place.
+// While a file is being made, its progress replaces the button.
 function ExportButton() {
-  const {colors} = useTheme();
   const {export: exportStore, settings} = useStore();
   const {job, progress} = exportStore;
   useAnnouncement(job?.label);
@@ -33,13 +30,7 @@ function ExportButton() {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={progress === null ? undefined : Math.round(progress * 100)}
-      indicator={
-        progress === null ? (
-          <ActivityIndicator color={colors.accent} />
-        ) : (
-          <ProgressRing ratio={progress} size={20} />
-        )
-      }
+      indicator={<ProgressIndicator ratio={progress} />}
       text={job.label}
       action={{label: 'Stop', onPress: exportStore.cancelJob}}
     />

@@ -1,13 +1,13 @@
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {formatCount, formatNumber} from '../../utils/formatting';
 import {useAnnouncement} from '../../components/base/announcement';
 import Button from '../../components/base/button';
 import Label from '../../components/base/label';
 import Overlay from '../../components/base/overlay';
+import ProgressIndicator from '../../components/base/progress_indicator';
 import {useStore} from '../../components/base/store_context';
-import {createStylesHook} from '../../components/base/theme_context';
 
 function getProgressLabel({completedCount, totalCount}) {
   return totalCount === null
@@ -17,7 +17,6 @@ function getProgressLabel({completedCount, totalCount}) {
 
 // Closing the dialog in any way cancels a task that is still running.
 function ProgressScreen({navigation}) {
-  const styles = useStyles();
   const {task} = useStore().organizer;
   const percent = Math.floor(
     (100 * task.completedCount) / (task.totalCount || 1),
@@ -39,13 +38,15 @@ function ProgressScreen({navigation}) {
         aria-label={task.title}
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}>
-        <View style={[styles.bar, {width: `${percent}%`}]} />
+        aria-valuenow={task.totalCount === null ? undefined : percent}
+        style={styles.progress}>
+        <ProgressIndicator
+          ratio={task.totalCount === null ? null : percent / 100}
+        />
+        <Label variant="excerpt" color="secondaryText" style={styles.label}>
+          {getProgressLabel(task)}
+        </Label>
       </View>
-      <Label variant="excerpt" color="secondaryText">
-        {getProgressLabel(task)}
-      </Label>
       {task.hasCancelButton && (
         <Button
           label="Cancel"
@@ -58,16 +59,11 @@ function ProgressScreen({navigation}) {
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   panel: {maxWidth: 380, gap: 12, padding: 20},
-  track: {
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: 3,
-    backgroundColor: colors.field,
-  },
-  bar: {height: '100%', borderRadius: 3, backgroundColor: colors.accent},
+  progress: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  label: {flex: 1, fontVariant: ['tabular-nums']},
   button: {minHeight: 46, marginTop: 4},
-}));
+});
 
 export default observer(ProgressScreen);

@@ -23,11 +23,20 @@ async function recordPositions(page, selector, action) {
   return positions.evaluate(seenPositions => [...seenPositions]);
 }
 
-it('shows the editor without sliding it in', async () => {
-  const app = await showScene('library');
+it('hides the editor without sliding it out', async () => {
+  const app = await showScene('editor_formatted');
 
-  const positions = await recordPositions(app.page, '[aria-label="More"]', () =>
-    app.openSheet(),
+  const positions = await recordPositions(
+    app.page,
+    '[aria-label="Back"]',
+    async () => {
+      await app.showLibrary();
+      await app.page.waitForFunction(
+        () =>
+          document.querySelector('[aria-label="Back"]').getBoundingClientRect()
+            .x >= window.innerWidth,
+      );
+    },
   );
 
   expect(positions).toHaveLength(1);
