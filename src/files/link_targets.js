@@ -14,6 +14,7 @@ import {
   joinPath,
   resolveRelativePath,
 } from '../utils/paths';
+import {sortByDate} from './indexing/date_order';
 import {foldText} from './indexing/text_folding';
 
 const MAX_COMPLETION_COUNT = 20;
@@ -23,9 +24,7 @@ function listMatchingSheets(catalog, query) {
   const groupKey = foldText(getParentPath(query));
   const sheets =
     name === ''
-      ? [...catalog.sheets].sort(
-          (first, second) => second.modifiedAt - first.modifiedAt,
-        )
+      ? sortByDate(catalog.sheets)
       : catalog.matchSheetNames(name).map(match => match.sheet);
   return groupKey === ''
     ? sheets

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import {MAX_SHEET_SIZE} from '../../utils/limits';
 import {FileTooLarge, FolderAccess} from '../errors';
 import {decodeSheet, getContentHash, InvalidText} from '../text_encoding';
+import {sortByDate} from './date_order';
 import {describeSheet} from './sheet_content';
 import {EMPTY_SHEET_FIELDS} from './sheet_index';
 
@@ -125,11 +126,9 @@ export function createSheetIndexer({index, files, yieldIfDue, onChange}) {
       if (workers.size === 0) {
         finishedCount = 0;
       }
-      queuedIds = index
-        .listSheets()
-        .filter(isUnclaimed)
-        .sort((first, second) => first.modifiedAt - second.modifiedAt)
-        .map(sheet => sheet.id);
+      queuedIds = sortByDate(index.listSheets().filter(isUnclaimed))
+        .map(sheet => sheet.id)
+        .reverse();
       while (workers.size < READ_CONCURRENCY && queuedIds.length > 0) {
         const worker = drainQueue().finally(() => workers.delete(worker));
         workers.add(worker);
