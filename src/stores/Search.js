@@ -1,6 +1,7 @@
 import {comparer, reaction} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import {listRecentPaths} from '../database/editor_states';
+import {sortByDate} from '../files/indexing/date_order';
 import {SEARCH_PAGE_SIZE} from '../files/indexing/sheet_search';
 import LibraryScoped from './models/LibraryScoped';
 
@@ -39,9 +40,10 @@ const Search = LibraryScoped.named('Search')
     get recentSheets() {
       const {catalog, layout, tabs} = self.root;
       const visiblePath = layout.isEditorVisible ? tabs.activeTab?.path : null;
-      const newestSheets = [...catalog.sheets]
-        .sort((first, second) => second.modifiedAt - first.modifiedAt)
-        .slice(0, RECENT_SHEET_COUNT + 1);
+      const newestSheets = sortByDate(catalog.sheets).slice(
+        0,
+        RECENT_SHEET_COUNT + 1,
+      );
       // A tab's stored date lags behind its own by the time it takes to save it.
       const tabPaths = tabs.openTabs
         .filter(tab => tab.openedAt > 0 || tab === tabs.activeTab)

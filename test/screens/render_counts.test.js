@@ -72,3 +72,14 @@ describe.each([
     expect(names).toEqual([]);
   });
 });
+
+it('leaves the tree of groups and tags alone after an autosave', async () => {
+  const app = await renderApp({files: FILES, windowSize: WIDE_TABLET_WINDOW});
+  await app.openSheet('Plan');
+  await app.typeText(' three');
+
+  const names = await listRenderedComponents(() => advanceTime(AUTOSAVE_DELAY));
+
+  expect(names).toContain('SheetStatus');
+  expect(names).not.toContain('CollectionList');
+});

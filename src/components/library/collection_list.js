@@ -32,8 +32,8 @@ function listItems({browser, catalog, deletedSheets}) {
   );
   const tagRows = listTreeRows('tag', catalog.tagTree, browser.expansions);
   const fixedRows = listFixedRows({
-    all: catalog.sheets.length,
-    pinned: browser.pinnedSheets.length,
+    all: catalog.sheetPaths.length,
+    pinned: browser.pinnedCount,
     deleted: deletedSheets.count,
   });
   return [

@@ -1,4 +1,5 @@
 import {types} from 'mobx-state-tree';
+import {sortByDate} from '../../files/indexing/date_order';
 import {sortByName} from '../../files/indexing/name_order';
 import {buildTagTree, filterSheetsByTag} from '../../files/indexing/trees';
 import {getParentPath, getSheetName, isPathWithin} from '../../utils/paths';
@@ -40,7 +41,7 @@ const SheetListing = LibraryScoped.named('SheetListing')
         : undefined;
     },
 
-    // A group or tag that no longer exists gives way to All Sheets.
+    // A group or tag that no longer exists falls back to All Sheets.
     get collection() {
       const {kind} = self.selectedCollection;
       return kind in FIXED_COLLECTIONS || self.selectedNode
@@ -83,6 +84,11 @@ const SheetListing = LibraryScoped.named('SheetListing')
         .filter(Boolean);
     },
 
+    // Unlike the rows, it does not change with each save.
+    get pinnedCount() {
+      return self.pinnedSheets.length;
+    },
+
     get dateField() {
       return DATE_FIELDS[self.sortOrder];
     },
@@ -112,9 +118,7 @@ const SheetListing = LibraryScoped.named('SheetListing')
       const {dateField} = self;
       return dateField === null
         ? catalog.getSheets(self.pathsByName)
-        : [...catalog.sheets].sort(
-            (first, second) => second[dateField] - first[dateField],
-          );
+        : sortByDate(catalog.sheets, dateField);
     },
 
     get listItems() {

@@ -6,7 +6,7 @@ import {
   selectedCompletion,
   selectedCompletionIndex,
 } from '@codemirror/autocomplete';
-import {Prec} from '@codemirror/state';
+import {EditorState, Prec} from '@codemirror/state';
 import {keymap, tooltips} from '@codemirror/view';
 import {matchTag} from '../../../markdown/tags';
 import {documentContext} from '../context';
@@ -108,9 +108,17 @@ function dismissUnchosenTag(view) {
   return false;
 }
 
+// Without a source, a key outside a link or tag starts no timer and no update.
+const completionSource = EditorState.languageData.of((state, offset) =>
+  findQuery({state, pos: offset, explicit: true})
+    ? [{autocomplete: requestSuggestions}]
+    : [],
+);
+
 export const completionExtensions = [
   Prec.highest(keymap.of([{key: 'Enter', run: dismissUnchosenTag}])),
   tooltips({tooltipSpace: getTooltipSpace}),
-  autocompletion({override: [requestSuggestions], icons: false}),
+  completionSource,
+  autocompletion({icons: false}),
   Prec.highest(keymap.of([{key: 'Tab', run: acceptCompletion}])),
 ];
