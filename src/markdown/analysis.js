@@ -36,15 +36,15 @@ function getSnippet(text, from, to) {
   return collapseSpace(snippet);
 }
 
-function getExcerpt(blockTexts) {
-  let text = '';
-  for (const blockText of blockTexts) {
-    text = collapseSpace(`${text} ${blockText.slice(0, 4 * EXCERPT_LENGTH)}`);
-    if (text.length > EXCERPT_LENGTH) {
-      break;
-    }
+// A card shows the tags on a line of their own.
+function getExcerptText(blockText, tags) {
+  const words = collapseSpace(blockText.slice(0, 4 * EXCERPT_LENGTH)).split(
+    ' ',
+  );
+  while (tags.some(tag => words[words.length - 1] === `#${tag}`)) {
+    words.pop();
   }
-  return getSnippet(text, 0, EXCERPT_LENGTH);
+  return words.join(' ');
 }
 
 // Keeps the first spelling of each tag.
@@ -74,8 +74,11 @@ function addBlock(totals, {heading}, {text, tags, links}) {
   if (blockText === '') {
     return;
   }
-  if (totals.blockTexts.length === 0) {
-    totals.startsWithHeading = heading !== null;
+  if (!heading && totals.excerpt.length <= EXCERPT_LENGTH) {
+    totals.excerpt = `${totals.excerpt} ${getExcerptText(
+      blockText,
+      tags,
+    )}`.trim();
   }
   totals.blockTexts.push(blockText);
   totals.wordCount += countMatches(blockText, WORD_PATTERN);
@@ -110,7 +113,7 @@ function* runAnalysis(sourceText) {
     links: [],
     headings: [],
     blockTexts: [],
-    startsWithHeading: false,
+    excerpt: '',
     wordCount: 0,
     charCount: 0,
     sentenceCount: 0,
@@ -122,12 +125,12 @@ function* runAnalysis(sourceText) {
     }
   }
 
-  const {blockTexts, startsWithHeading, tags, ...otherTotals} = totals;
+  const {blockTexts, excerpt, tags, ...otherTotals} = totals;
   return {
     ...otherTotals,
     frontMatter: yamlText === '' ? null : parseFrontMatter(yamlText),
     tags: removeDuplicateTags(tags),
-    excerpt: getExcerpt(blockTexts.slice(startsWithHeading ? 1 : 0)),
+    excerpt: getSnippet(excerpt, 0, EXCERPT_LENGTH),
     plainText: blockTexts.join('\n'),
   };
 }

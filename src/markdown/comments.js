@@ -88,7 +88,7 @@ function tokenizeCommentBlock(state, startLine, endLine, isSilent) {
 }
 
 // True for `html` that is one comment, closed or not, and nothing else.
-export function isHtmlComment(html) {
+function isHtmlComment(html) {
   const text = html.trim();
   const closingIndex = text.indexOf(HTML_CLOSING_MARK);
   return (

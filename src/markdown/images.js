@@ -13,6 +13,7 @@ function parseWidth(value = '') {
 
 // Each `<img>` of `html` that has a source, outside comments. html[from, to) is
 // the tag and html[sourceFrom, sourceTo) the value of `src` without quotes.
+// `width` is in pixels, or null.
 export function findImageTags(html) {
   const imageTags = [];
   let tagFrom = 0;
@@ -48,17 +49,6 @@ export function findImageTags(html) {
   });
   parser.end(html);
   return imageTags;
-}
-
-// Null unless `html` is exactly one `<img>`. `width` is in pixels, or null.
-export function parseImageTag(html) {
-  const tagText = html.trim();
-  const [imageTag] = findImageTags(tagText);
-  if (imageTag?.from !== 0 || imageTag.to !== tagText.length) {
-    return null;
-  }
-  const {source, alt, width} = imageTag;
-  return {source, alt, width};
 }
 
 // A pipe would end a table cell, and a line break could end the block.

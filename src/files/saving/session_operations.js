@@ -93,13 +93,9 @@ export async function editText(session, getChanges) {
     const {buffer, path} = session;
     const expectedRevision = buffer.revision;
     const changes = getChanges(buffer.getText());
-    if (
-      !(await buffer.requestChanges({
-        changes,
-        expectedRevision,
-        isUndoable: true,
-      }))
-    ) {
+    // Undo could take back a link rewrite, but not the move that caused it.
+    const request = {changes, expectedRevision, isUndoable: false};
+    if (!(await buffer.requestChanges(request))) {
       throw new Error(
         `Text changed during editText: path=${path} expectedRevision=${expectedRevision}`,
       );
