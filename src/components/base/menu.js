@@ -30,18 +30,19 @@ function createActions(sections, colors) {
   if (Platform.OS === 'android') {
     return actionSections.flat();
   }
-  return actionSections.map((subactions, index) => ({
-    id: `section:${index}`,
-    title: '',
-    displayInline: true,
-    subactions,
-  }));
+  // The iOS view receives only two levels of actions, and an inline section is one
+  // of them, so a section with a submenu goes in at the top level.
+  return actionSections.flatMap((subactions, index) =>
+    subactions.some(action => action.subactions)
+      ? subactions
+      : {id: `section:${index}`, title: '', displayInline: true, subactions},
+  );
 }
 
 // The system's menu, opened by a tap or a long press on `children`. `sections` is
 // a list of lists of {id, label, symbol, isChecked, isDestructive, isDisabled,
 // onSelect}, where `symbol` is an SF Symbol and `id` defaults to the label. An
-// item with `items` is a submenu; Android allows one level of them.
+// item with `items` is a submenu; both platforms allow one level of them.
 export default function Menu({
   sections,
   opensOnLongPress = false,

@@ -52,7 +52,6 @@ function FindBar({isReadOnly}) {
 
   const controls = (
     <>
-      {' '}
       {!isReadOnly && renderToggle('isReplaceShown', 'replace', 'Show replace')}
       {renderToggle('isCaseSensitive', 'case-sensitive', 'Match case')}
       {renderToggle('isWholeWord', 'whole-word', 'Whole words')}
