@@ -161,6 +161,24 @@ describe('the backlinks', () => {
     });
   });
 
+  it.each([
+    ['a whole word', 'broad roads and [[road]]', 'broad roads and '],
+    ['part of a word without one', 'two [[road]]s', 'two '],
+  ])(
+    'highlight the label as %s',
+    async (_description, text, expectedPrefix) => {
+      await openDashboard('', {files: {'Plan.md': text}});
+
+      const [prefix, highlight] = screen.getByText(text.replace(/[[\]]/g, ''))
+        .props.children;
+
+      expect([prefix, highlight.props.children]).toEqual([
+        expectedPrefix,
+        'road',
+      ]);
+    },
+  );
+
   it('gain a link that another device adds', async () => {
     const app = await openDashboard('');
 

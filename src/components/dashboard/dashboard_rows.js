@@ -7,6 +7,7 @@ import Row from '../base/row';
 import {useStore} from '../base/store_context';
 import {createStylesHook} from '../base/theme_context';
 import Touchable from '../base/touchable';
+import {findLabelRanges} from './label_ranges';
 
 const INDENT_WIDTH = 16;
 
@@ -75,21 +76,6 @@ export function LinkRow({outgoingLink}) {
       onPress={openLink}
     />
   );
-}
-
-// A context is cut evenly around its link, so the occurrence of `label` nearest
-// to the middle is the likeliest to be that link.
-function findLabelRanges({context, label}) {
-  const middle = (context.length - label.length) / 2;
-  const [from] = [
-    context.lastIndexOf(label, middle),
-    context.indexOf(label, middle),
-  ]
-    .filter(index => index >= 0)
-    .sort(
-      (first, second) => Math.abs(first - middle) - Math.abs(second - middle),
-    );
-  return from === undefined ? [] : [{from, to: from + label.length}];
 }
 
 export function BacklinkRow({backlink}) {
