@@ -102,13 +102,14 @@ const Settings = types
     },
 
     promptForNumber(name) {
-      const {label, min, max, decimalCount} = NUMBER_SETTINGS[name];
+      const {label, unit, min, max, decimalCount} = NUMBER_SETTINGS[name];
       const range = `${formatSetting(name, min)} to ${formatSetting(
         name,
         max,
       )}`;
       getRoot(self).prompt.askForText({
         title: label,
+        message: unit,
         label: `From ${range}`,
         initialText: formatSetting(name, self[name]),
         inputMode: decimalCount === 0 ? 'numeric' : 'decimal',

@@ -2,7 +2,13 @@ export const NUMBER_SETTINGS = {
   size: {label: 'Size', min: 12, max: 32, decimalCount: 0},
   lineSpacing: {label: 'Line spacing', min: 1, max: 2, decimalCount: 1},
   columnWidth: {label: 'Column width', min: 40, max: 120, decimalCount: 0},
-  wpm: {label: 'Reading speed', min: 50, max: 1000, decimalCount: 0},
+  wpm: {
+    label: 'Reading speed',
+    unit: 'Words a minute',
+    min: 50,
+    max: 1000,
+    decimalCount: 0,
+  },
 };
 
 // `token` is the theme color that an element has without an override.

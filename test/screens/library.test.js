@@ -51,7 +51,7 @@ describe('a card', () => {
 
   it.each([
     [
-      "Read-only: this file isn't UTF-8 text.",
+      "Read-only: this file isn't plain UTF-8 text.",
       files => files.setFile('a.md', Uint8Array.of(0x6e, 0xef, 0x76)),
     ],
     [
@@ -175,7 +175,7 @@ describe('a collection', () => {
     expect(screen.getByLabelText('Showing Book')).toBeOnTheScreen();
   });
 
-  it('gives way to All Sheets when its group is gone', async () => {
+  it('falls back to All Sheets when its group is gone', async () => {
     const app = await renderApp({files: NESTED_FILES});
     await pressButton('Novel');
 
@@ -244,7 +244,7 @@ describe('a sheet from another device', () => {
     expect(listSheetNames().sort()).toEqual(['New', 'Old']);
   });
 
-  it('is not looked for while the editor covers the Library', async () => {
+  it('is not polled for while the editor covers the Library', async () => {
     const app = await renderApp({files: {'Old.md': ''}});
     await app.openSheet('Old');
     const listingCount = countListings(app);

@@ -77,7 +77,15 @@ it('refuses a number outside its range', async () => {
   expect(screen.getByText('Enter a number from 40 to 120')).toBeOnTheScreen();
 });
 
-it('sets a colour from a hex field', async () => {
+it('names the unit of the reading speed', async () => {
+  await openSettings();
+
+  await pressButton(/^Reading speed/);
+
+  expect(screen.getByText('Words a minute')).toBeOnTheScreen();
+});
+
+it('sets a color from a hex field', async () => {
   const app = await openSettings();
   await pressButton('Colours');
   await pressButton('Links');
@@ -99,7 +107,7 @@ it('lightens a swatch for a dark theme', async () => {
   expect(app.getAppearance().elementColors).toEqual({heading: '#8AB8F5'});
 });
 
-it('resets the colours', async () => {
+it('resets the colors', async () => {
   const app = await openSettings();
   await pressButton('Colours');
   await pressControl('radio', 'Quotes: Green');
@@ -109,7 +117,7 @@ it('resets the colours', async () => {
   expect(app.getAppearance().elementColors).toEqual({});
 });
 
-it('changes the library folder', async () => {
+it('changes the library directory', async () => {
   const app = await openSettings();
   app.directoryPicker.pickDirectory.mockResolvedValue({
     rootUri: 'file:///Work',
@@ -132,7 +140,7 @@ it('lists the shortcuts', async () => {
   expect(screen.getByText(/^(⌘|Ctrl\+)B$/)).toBeOnTheScreen();
 });
 
-it("shows a bundled font's licence", async () => {
+it("shows a bundled font's license", async () => {
   await openSettings();
   await pressButton('About');
   await pressButton('Licences');

@@ -30,7 +30,10 @@ function getStatusNotice({status, size}) {
         )}. The limit is ${formatMegabytes(MAX_SHEET_SIZE)}.`,
       };
     case 'invalidText':
-      return {icon: 'lock', text: "Read-only: this file isn't UTF-8 text."};
+      return {
+        icon: 'lock',
+        text: "Read-only: this file isn't plain UTF-8 text.",
+      };
     case 'unreadable':
       return {icon: 'circle-alert', text: "Couldn't read. Tap to try again."};
     default:
