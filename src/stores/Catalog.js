@@ -209,10 +209,6 @@ const Catalog = types
       Object.assign(self, createClosedState());
     },
 
-    beforeDestroy() {
-      self.libraryIndex?.closeIndex();
-    },
-
     // These resolve when the work is done. Each record is visible at once, except
     // that a sheet's counts, tags and links follow its analysis.
     scanLibrary: async () => self.libraryIndex?.scanLibrary(),

@@ -24,7 +24,7 @@ function describeTabConflict(tab) {
   return {path: tab.path, tab, copyPath: null, mine, theirs: conflictFile};
 }
 
-// What the writer can do about a sheet that disagrees with its file.
+// Resolves differences between a sheet and its file.
 const Conflicts = LibraryScoped.named('Conflicts')
   .volatile(() => ({
     // What the resolver shows: {path, mine, theirs}, each side with text and

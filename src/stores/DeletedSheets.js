@@ -15,6 +15,7 @@ import {
 import {NEW_SHEET_FORMAT} from '../files/text_encoding';
 import {formatCount} from '../utils/formatting';
 import {getSheetName} from '../utils/paths';
+import {confirmAction} from './confirmation';
 import LibraryScoped from './models/LibraryScoped';
 
 const DeletedSheets = LibraryScoped.named('DeletedSheets')
@@ -32,7 +33,7 @@ const DeletedSheets = LibraryScoped.named('DeletedSheets')
   }))
   .actions(self => {
     const {root} = self;
-    const {libraryFiles, dialogs, toasts} = getEnv(self);
+    const {libraryFiles, toasts} = getEnv(self);
 
     function* loadSheets() {
       const {scope} = self;
@@ -54,15 +55,13 @@ const DeletedSheets = LibraryScoped.named('DeletedSheets')
     }
 
     function* confirmPurge(sheets, title) {
-      const answer = yield dialogs.showDialog({
+      const isConfirmed = yield confirmAction(root, {
         title,
         message: "The text and its versions can't be brought back.",
-        buttons: [
-          {id: 'cancel', label: 'Cancel', style: 'cancel'},
-          {id: 'remove', label: 'Remove for Good', style: 'destructive'},
-        ],
+        label: 'Remove for Good',
+        style: 'destructive',
       });
-      if (answer !== 'remove') {
+      if (!isConfirmed) {
         return;
       }
       try {

@@ -8,6 +8,7 @@ import {
   readSheetText,
 } from '../export/sheet_sources';
 import {getFileName, getSheetName} from '../utils/paths';
+import {confirmAction} from './confirmation';
 import LibraryScoped from './models/LibraryScoped';
 
 const MAX_DIALOG_IMAGE_COUNT = 12;
@@ -50,7 +51,7 @@ const Export = LibraryScoped.named('Export')
   .volatile(() => ({sheetPaths: [], ...createIdleState()}))
   .actions(self => {
     const {root} = self;
-    const {dialogs, exportFiles, libraryFiles} = getEnv(self);
+    const {exportFiles, libraryFiles} = getEnv(self);
     const getSheetAccess = () => ({
       libraryFiles,
       sessions: root.library.sessions,
@@ -75,14 +76,10 @@ const Export = LibraryScoped.named('Export')
       if (skippedImages.every(({name}) => shownNames.has(name))) {
         return true;
       }
-      const answer = yield dialogs.showDialog({
+      return yield confirmAction(root, {
         ...describeSkippedImages(skippedImages, MAX_DIALOG_IMAGE_COUNT),
-        buttons: [
-          {id: 'cancel', label: 'Cancel', style: 'cancel'},
-          {id: 'confirm', label: delivery.confirmLabel, style: 'default'},
-        ],
+        label: delivery.confirmLabel,
       });
-      return answer === 'confirm';
     }
 
     function* runJob(formatId, delivery) {

@@ -6,15 +6,15 @@ import {detectImageType} from '../files/images/image_type';
 import {importImage} from '../files/images/import_image';
 import {loadImage} from '../files/images/load_image';
 import {formatImageLink} from '../markdown/images';
-import {formatMegabytes} from '../utils/limits';
+import {describeExcessSize} from '../utils/limits';
+import {CANCEL_BUTTON} from './confirmation';
 import LibraryScoped from './models/LibraryScoped';
 
 const MIN_IMAGE_WIDTH = 48;
 
-const CANCEL_BUTTON = {id: 'cancel', label: 'Cancel', style: 'cancel'};
 const FILES_BUTTON = {id: 'files', label: 'Files', style: 'default'};
 
-// Inserting, loading and resizing the pictures of open sheets.
+// Inserting, loading and resizing the images of open sheets.
 const Images = LibraryScoped.named('Images')
   .props({
     // The selected image's {x, y, width, height} in the web view.
@@ -143,9 +143,7 @@ const Images = LibraryScoped.named('Images')
           if (error instanceof FileTooLarge) {
             root.showNotice({
               title: 'This picture is too large',
-              message: `It is ${formatMegabytes(
-                error.size,
-              )}, and the limit is ${formatMegabytes(error.maxSize)}.`,
+              message: describeExcessSize(error),
             });
           } else {
             root.reportError(error, "Couldn't add the picture");

@@ -66,7 +66,7 @@ const Library = types
       root.tabs.recoverUnsavedText().catch(root.reportError);
     }
 
-    // A folder that was moved or renamed comes back under another URI.
+    // A directory that was moved or renamed has another rootUri.
     function* reconnectMovedLibrary({rootUri, name}) {
       const {database} = root;
       const libraryId = yield findLibraryId(database, self.location.rootUri);

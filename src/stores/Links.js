@@ -9,6 +9,7 @@ import {
 import {analyzeSheetInSlices, findHeading} from '../markdown/analysis';
 import {isExternalUrlAllowed, isSheetLink} from '../markdown/link_resolution';
 import {formatGroupPath} from '../utils/formatting';
+import {confirmAction} from './confirmation';
 import LibraryScoped from './models/LibraryScoped';
 
 const Links = LibraryScoped.named('Links')
@@ -51,7 +52,7 @@ const Links = LibraryScoped.named('Links')
   }))
   .actions(self => {
     const {root} = self;
-    const {dialogs, systemLinks, toasts} = getEnv(self);
+    const {systemLinks, toasts} = getEnv(self);
 
     function* openExternalUrl(url) {
       if (!isExternalUrlAllowed(url)) {
@@ -108,17 +109,13 @@ const Links = LibraryScoped.named('Links')
       }
     }
 
-    function* confirmCreation({name, groupPath}) {
+    function confirmCreation({name, groupPath}) {
       const groupName = formatGroupPath(groupPath, root.library.name);
-      const answer = yield dialogs.showDialog({
+      return confirmAction(root, {
         title: `“${name}” doesn't exist yet`,
         message: `You can create it in ${groupName}.`,
-        buttons: [
-          {id: 'cancel', label: 'Cancel', style: 'cancel'},
-          {id: 'create', label: 'Create sheet', style: 'default'},
-        ],
+        label: 'Create sheet',
       });
-      return answer === 'create';
     }
 
     function* createTarget(tab, link, {isConfirmed}) {
@@ -127,7 +124,7 @@ const Links = LibraryScoped.named('Links')
         toasts.showToast('This link points outside your library');
         return;
       }
-      if (!isConfirmed && !(yield* confirmCreation(location))) {
+      if (!isConfirmed && !(yield confirmCreation(location))) {
         return;
       }
       const {path, problem} = yield root.organizer.createSheetAt(location);
@@ -135,10 +132,9 @@ const Links = LibraryScoped.named('Links')
         yield* openTarget(tab, {path, shouldFocus: true});
         return;
       }
-      yield dialogs.showDialog({
+      root.showNotice({
         title: `Couldn't create “${location.name}”`,
         message: `${problem}. Change the link and try again.`,
-        buttons: [{id: 'ok', label: 'OK', style: 'default'}],
       });
     }
 

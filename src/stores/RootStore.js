@@ -91,7 +91,7 @@ const RootStore = types
       }
     }
 
-    function* startWith(databaseStep) {
+    function* runStartup(databaseStep) {
       self.startStatus = 'starting';
       try {
         yield* databaseStep;
@@ -110,14 +110,14 @@ const RootStore = types
 
     return {
       startApp: flow(function* () {
-        yield* startWith(connectDatabase());
+        yield* runStartup(connectDatabase());
       }),
 
       startWithNewDatabase: flow(function* () {
         const openConnection = self.database;
         self.database = null;
         yield Promise.resolve(openConnection?.close());
-        yield* startWith(setDatabaseAside());
+        yield* runStartup(setDatabaseAside());
       }),
 
       setForeground(isInForeground) {

@@ -20,6 +20,12 @@ export function formatTime(time) {
   return dayjs(time).format('H:mm');
 }
 
+// The year is omitted when it is the current one.
+export function formatDate(time) {
+  const date = dayjs(time);
+  return date.format(date.isSame(dayjs(), 'year') ? 'D MMMM' : 'D MMMM YYYY');
+}
+
 // "Today", "Yesterday", a weekday within a week, and otherwise a date.
 export function formatDay(time) {
   const date = dayjs(time);
@@ -33,7 +39,7 @@ export function formatDay(time) {
   if (daysAgo > 1 && daysAgo < 7) {
     return date.format('dddd');
   }
-  return date.format(date.isSame(dayjs(), 'year') ? 'D MMMM' : 'D MMMM YYYY');
+  return formatDate(time);
 }
 
 // "Novel › Part One"; the root group has the library's name.

@@ -1,7 +1,7 @@
 // The rules of writing goals. A goal is {kind, mode, target, deadline}, where
 // `deadline` is a local calendar date as YYYY-MM-DD, or null.
 import dayjs from 'dayjs';
-import {formatCount, formatNumber, getDaysAgo} from './formatting';
+import {formatCount, formatDate, formatNumber, getDaysAgo} from './formatting';
 
 export const GOAL_KINDS = {
   words: {label: 'Words', unit: 'word', countField: 'wordCount'},
@@ -75,7 +75,7 @@ function formatDeadline(deadline) {
   if (daysAhead > 0 && daysAhead < 7) {
     return date.format('dddd');
   }
-  return date.format(date.isSame(dayjs(), 'year') ? 'D MMMM' : 'D MMMM YYYY');
+  return formatDate(deadline);
 }
 
 function getStatusLabel({status, isOverdue}) {

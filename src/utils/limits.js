@@ -9,3 +9,9 @@ export const MAX_DIRECTORY_DEPTH = 32;
 export function formatMegabytes(byteCount) {
   return `${Math.ceil((byteCount * 10) / BYTES_PER_MEGABYTE) / 10} MB`;
 }
+
+// Takes a FileTooLarge error, whose sizes are in bytes.
+export function describeExcessSize({size, maxSize}) {
+  const limit = formatMegabytes(maxSize);
+  return `It is ${formatMegabytes(size)}, and the limit is ${limit}.`;
+}

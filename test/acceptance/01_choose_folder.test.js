@@ -8,7 +8,7 @@ it('shows Welcome on a fresh install', async () => {
   expect(screen.getByText('A folder is your library')).toBeOnTheScreen();
 });
 
-it('shows "No sheets yet" after an empty folder is chosen', async () => {
+it('shows "No sheets yet" after an empty directory is chosen', async () => {
   await renderApp({files: {}, shouldChooseDirectory: false});
 
   await pressButton('Choose a Folder');

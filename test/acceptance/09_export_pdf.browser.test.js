@@ -3,7 +3,7 @@ import {createPng} from '../export/support/image_files';
 import {readPdfPages} from '../export/support/pdf_reader';
 import {openPreview} from '../support/preview';
 
-it('exports a Book PDF in which another reader finds the picture', async () => {
+it('exports a Book PDF in which another reader finds the image', async () => {
   const {page, closePreview} = await openPreview({
     files: {
       'Road.md':

@@ -27,7 +27,7 @@ it('shows a permission message when photo access is denied', async () => {
   );
 });
 
-it('still inserts a picture from Files', async () => {
+it('still inserts an image from Files', async () => {
   const app = await choosePhotosWithoutAccess();
 
   await app.answerDialog('Files');

@@ -27,10 +27,6 @@ function getPdfRequest({exportFiles}) {
   return exportFiles.createPdf.mock.lastCall[0];
 }
 
-function getWrittenText({exportFiles}) {
-  return Buffer.from(exportFiles.writeFile.mock.lastCall[1]).toString();
-}
-
 // Returns a function that lets the PDF engine finish.
 function suspendPdfEngine({exportFiles}) {
   let resolvePdf;
@@ -134,7 +130,7 @@ describe('the preview', () => {
     );
   });
 
-  it('says that it stops short of a long sheet', async () => {
+  it('says that it truncates a long sheet', async () => {
     await openExport(LONG_TEXT);
 
     expect(getPreviewHtml()).toContain('The preview stops here.');
@@ -175,7 +171,7 @@ describe('the preview', () => {
   });
 });
 
-describe('skipped pictures', () => {
+describe('skipped images', () => {
   it('are named before the export, which then asks nothing', async () => {
     const app = await openExport('Text ![](gone.png)');
     expect(
@@ -275,37 +271,5 @@ describe('a failed export', () => {
 
     expect(screen.queryByRole('alert')).toBeNull();
     expect(app.exportFiles.shareFile).toHaveBeenCalledTimes(1);
-  });
-});
-
-describe('Share File', () => {
-  it('shares the bytes of the sheet as they are', async () => {
-    const app = await renderApp({files: {'Plan.md': '\ufeff%%a%%\r\nb\n'}});
-
-    await selectMenuItem('Plan', 'Share File');
-
-    expect(getWrittenText(app)).toBe('\ufeff%%a%%\r\nb\n');
-    expect(app.exportFiles.shareFile).toHaveBeenCalledWith({
-      filePath: '/cache/Plan.md',
-      mimeType: 'text/markdown',
-    });
-  });
-
-  it('includes edits that cannot be saved', async () => {
-    expectWarnings();
-    const app = await renderApp({
-      files: {'Plan.md': 'one'},
-      windowSize: WIDE_TABLET_WINDOW,
-    });
-    await app.openSheet('Plan');
-    app.libraryFiles.setInterceptor(
-      ({method}) =>
-        method === 'replaceFile' && Promise.reject(new Error('EIO')),
-    );
-    await app.typeText(' two');
-
-    await selectMenuItem('Plan', 'Share File');
-
-    expect(getWrittenText(app)).toBe('one two');
   });
 });

@@ -97,7 +97,7 @@ it('keeps the same editor page when the layout changes', async () => {
   expect(app.editorPage.getMessages('openDocument')).toHaveLength(1);
 });
 
-describe("the platform's way back", () => {
+describe("the platform's back navigation", () => {
   const goBack = () =>
     Platform.OS === 'android' ? pressSystemBack() : pressButton('Back');
 

@@ -210,7 +210,7 @@ describe('Back', () => {
     });
   });
 
-  it('is withdrawn on a sheet that no link led to', async () => {
+  it('is unavailable on a sheet that no link led to', async () => {
     await openStartSheet({windowSize: TABLET_WINDOW});
     await tapLink(createWikiLink('Plan'));
     expect(screen.getByRole('button', {name: 'Back'})).toBeOnTheScreen();

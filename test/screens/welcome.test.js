@@ -27,7 +27,7 @@ it('stays when the picker is cancelled', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-it('explains a folder that cannot be saved in', async () => {
+it('explains a directory that cannot be saved in', async () => {
   const app = await renderApp({shouldChooseDirectory: false});
   app.directoryPicker.pickDirectory.mockRejectedValue(
     new UnsupportedDirectory('probe failed'),
@@ -48,7 +48,7 @@ it('is skipped at the next launch', async () => {
   expect(screen.getByRole('button', {name: 'Notes'})).toBeOnTheScreen();
 });
 
-it('returns at launch when the folder is gone', async () => {
+it('returns at launch when the directory is gone', async () => {
   const app = await renderApp({files: FILES});
   app.libraryFiles.setAccessible(false);
 
@@ -72,7 +72,7 @@ it('reopens the library on resume once access is back', async () => {
   expect(screen.getByRole('button', {name: 'Notes'})).toBeOnTheScreen();
 });
 
-it('brings unsaved text to a folder that was renamed', async () => {
+it('brings unsaved text to a directory that was renamed', async () => {
   const app = await loseAccessWhileTyping();
   app.libraryFiles.setAccessible(true);
   app.directoryPicker.pickDirectory.mockResolvedValue({
@@ -87,7 +87,7 @@ it('brings unsaved text to a folder that was renamed', async () => {
   expect(app.libraryFiles.getFileText('Notes.md')).toBe('text!');
 });
 
-it('writes no unsaved text into a different folder', async () => {
+it('writes no unsaved text into a different directory', async () => {
   const app = await loseAccessWhileTyping();
   app.libraryFiles.setAccessible(true);
   app.directoryPicker.pickDirectory.mockResolvedValue({

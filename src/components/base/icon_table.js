@@ -1,11 +1,8 @@
 // Icons are imported singly, because the package root adds megabytes of bytecode.
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bold from 'lucide-react-native/icons/bold';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Calendar from 'lucide-react-native/icons/calendar';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -16,25 +13,20 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Clock from 'lucide-react-native/icons/clock';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Code from 'lucide-react-native/icons/code';
 import Columns2 from 'lucide-react-native/icons/columns-2';
-import Copy from 'lucide-react-native/icons/copy';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Database from 'lucide-react-native/icons/database';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Feather from 'lucide-react-native/icons/feather';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
-import Files from 'lucide-react-native/icons/files';
 import Focus from 'lucide-react-native/icons/focus';
 import Folder from 'lucide-react-native/icons/folder';
-import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -51,9 +43,7 @@ import Highlighter from 'lucide-react-native/icons/highlighter';
 import History from 'lucide-react-native/icons/history';
 import Image from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Layers from 'lucide-react-native/icons/layers';
 import Link from 'lucide-react-native/icons/link';
@@ -67,7 +57,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Minus from 'lucide-react-native/icons/minus';
-import Palette from 'lucide-react-native/icons/palette';
 import PanelLeft from 'lucide-react-native/icons/panel-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pilcrow from 'lucide-react-native/icons/pilcrow';
@@ -76,12 +65,9 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import Redo2 from 'lucide-react-native/icons/redo-2';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Replace from 'lucide-react-native/icons/replace';
-import ReplaceAll from 'lucide-react-native/icons/replace-all';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Save from 'lucide-react-native/icons/save';
-import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
@@ -106,13 +92,10 @@ import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 
 export const ICONS = {
-  'arrow-down-up': ArrowDownUp,
   'arrow-up-down': ArrowUpDown,
   'arrow-up-right': ArrowUpRight,
-  'arrow-left': ArrowLeft,
   bold: Bold,
   'book-open': BookOpen,
-  calendar: Calendar,
   'case-sensitive': CaseSensitive,
   check: Check,
   'chevron-down': ChevronDown,
@@ -123,25 +106,20 @@ export const ICONS = {
   'circle-check': CircleCheck,
   'circle-dashed': CircleDashed,
   'circle-x': CircleX,
-  clock: Clock,
   cloud: Cloud,
   'cloud-download': CloudDownload,
   code: Code,
   'columns-2': Columns2,
-  copy: Copy,
   'corner-down-left': CornerDownLeft,
   database: Database,
   ellipsis: Ellipsis,
-  'external-link': ExternalLink,
   feather: Feather,
   'file-exclamation-point': FileExclamationPoint,
   'file-question-mark': FileQuestionMark,
   'file-text': FileText,
   'file-x': FileX,
-  files: Files,
   focus: Focus,
   folder: Folder,
-  'folder-input': FolderInput,
   'folder-open': FolderOpen,
   'folder-plus': FolderPlus,
   gauge: Gauge,
@@ -158,9 +136,7 @@ export const ICONS = {
   history: History,
   image: Image,
   'image-off': ImageOff,
-  info: Info,
   italic: Italic,
-  keyboard: Keyboard,
   'keyboard-off': KeyboardOff,
   layers: Layers,
   link: Link,
@@ -174,7 +150,6 @@ export const ICONS = {
   'maximize-2': Maximize2,
   'minimize-2': Minimize2,
   minus: Minus,
-  palette: Palette,
   'panel-left': PanelLeft,
   pencil: Pencil,
   pilcrow: Pilcrow,
@@ -183,12 +158,9 @@ export const ICONS = {
   plus: Plus,
   printer: Printer,
   'redo-2': Redo2,
-  'refresh-cw': RefreshCw,
   replace: Replace,
-  'replace-all': ReplaceAll,
   'rotate-ccw': RotateCcw,
   save: Save,
-  scale: Scale,
   search: Search,
   'search-x': SearchX,
   settings: Settings,

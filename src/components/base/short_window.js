@@ -2,7 +2,7 @@ import {useWindowDimensions} from 'react-native';
 
 const MIN_TALL_WINDOW_HEIGHT = 500;
 
-// True on a phone in landscape, which has no height to spare for ornament.
+// True on a phone in landscape, where decorative elements are omitted.
 export function useIsWindowShort() {
   return useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 }

@@ -6,7 +6,7 @@ import {formatCount} from '../../utils/formatting';
 import Label from '../base/label';
 import Touchable from '../base/touchable';
 
-export function describeCollapsedRow({lineCount}) {
+function describeCollapsedRow({lineCount}) {
   return `${formatCount(lineCount, 'line is', 'lines are')} the same`;
 }
 

@@ -61,7 +61,7 @@ function GoalCard({path, counts}) {
           subtitle="A length to aim for, and a deadline"
           trailingIcon="chevron-right"
           onPress={openEditor}
-          style={styles.invitation}
+          style={styles.emptyRow}
         />
       ) : (
         <GoalSummary goal={goal} counts={counts} onPress={openEditor} />
@@ -73,7 +73,7 @@ function GoalCard({path, counts}) {
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center', gap: 16, padding: 14},
   labels: {flex: 1, gap: 2},
-  invitation: {paddingVertical: 4},
+  emptyRow: {paddingVertical: 4},
 });
 
 export default observer(GoalCard);

@@ -32,7 +32,7 @@ function getActions({conflicts}, tab) {
   }
 }
 
-// Says why a sheet that is on screen is not in step with its file.
+// Says why the visible sheet is out of sync with its file.
 function FileBanner({tab}) {
   const store = useStore();
   const notice = getFileNotice(tab.session);

@@ -1,4 +1,4 @@
-import {formatMegabytes} from '../../utils/limits';
+import {describeExcessSize} from '../../utils/limits';
 
 // What to tell the writer about a session whose file is not current.
 export function getFileNotice({fileStatus, error, isDirty}) {
@@ -29,9 +29,7 @@ export function getFileNotice({fileStatus, error, isDirty}) {
       return {
         icon: 'file-exclamation-point',
         title: 'This sheet is too large',
-        message: `It is ${formatMegabytes(
-          error.size,
-        )}, and the limit is ${formatMegabytes(error.maxSize)}.`,
+        message: describeExcessSize(error),
       };
     case 'failed':
       return isDirty

@@ -8,7 +8,7 @@ import {useStore} from '../base/store_context';
 
 const COLLAPSED_IMAGE_COUNT = 2;
 
-// The last failure, or else the pictures that the export leaves out.
+// The last failure, or else the images that the export leaves out.
 function ExportNotice() {
   const {failure, skippedImages} = useStore().export;
   const [maxCount, setMaxCount] = useState(COLLAPSED_IMAGE_COUNT);

@@ -1,22 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {HEADER_HEIGHT, MAX_BAR_FONT_SCALE} from '../../theme/metrics';
-import Label from '../base/label';
+import {HEADER_HEIGHT} from '../../theme/metrics';
+import BarTitle from './bar_title';
 
 // A centered title, or `children`, between `leading` and `trailing` buttons.
 export default function HeaderBar({title, leading, trailing, children}) {
   return (
     <View style={styles.bar}>
       <View style={styles.side}>{leading}</View>
-      {children ?? (
-        <Label
-          role="heading"
-          variant="header"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}>
-          {title}
-        </Label>
-      )}
+      {children ?? <BarTitle style={styles.title}>{title}</BarTitle>}
       <View style={[styles.side, styles.trailing]}>{trailing}</View>
     </View>
   );

@@ -10,6 +10,7 @@ import {useIsWindowShort} from '../base/short_window';
 import {useStore} from '../base/store_context';
 import Touchable from '../base/touchable';
 import BackButton from '../header/back_button';
+import BarTitle from '../header/bar_title';
 import {getCollectionMenu} from './item_menus';
 import NewSheetButton from './new_sheet_button';
 import SettingsButton from './settings_button';
@@ -95,14 +96,7 @@ function LibraryHeader({hasSheets}) {
   if (layout.hasTreeColumn) {
     return (
       <View style={styles.bar}>
-        <Label
-          role="heading"
-          variant="header"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.titleFrame}>
-          {browser.title}
-        </Label>
+        <BarTitle style={styles.titleFrame}>{browser.title}</BarTitle>
         <CollectionMenuButton />
         {hasSheets && <ListButtons />}
         {newSheetButton}

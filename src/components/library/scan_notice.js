@@ -7,7 +7,7 @@ import Label from '../base/label';
 import ProgressRing from '../base/progress_ring';
 import {useStore} from '../base/store_context';
 
-// Fewer sheets are read before anyone could read the progress.
+// Indexing fewer sheets finishes too quickly to show progress.
 const MIN_PROGRESS_SHEET_COUNT = 20;
 
 function IndexProgress({indexedCount, totalCount}) {

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
-import {HEADER_HEIGHT, MAX_BAR_FONT_SCALE} from '../../theme/metrics';
-import Label from '../base/label';
+import {HEADER_HEIGHT} from '../../theme/metrics';
 import {useStore} from '../base/store_context';
+import BarTitle from '../header/bar_title';
 import CollectionList from './collection_list';
 import SettingsButton from './settings_button';
 
@@ -12,14 +12,7 @@ function TreeColumn() {
     <>
       <View style={styles.bar}>
         <SettingsButton />
-        <Label
-          role="heading"
-          variant="header"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}>
-          {library.name}
-        </Label>
+        <BarTitle style={styles.title}>{library.name}</BarTitle>
       </View>
       <CollectionList />
     </>

@@ -21,7 +21,7 @@ export default function AboutPage({onOpenPage}) {
       </View>
       <SectionTitle>Privacy</SectionTitle>
       <Card>
-        <Label variant="body" style={styles.promise}>
+        <Label variant="body" style={styles.privacyText}>
           No account, no ads, no tracking. Deckle collects no data and makes no
           network calls. Your sheets and pictures stay in your folder; versions,
           goals and settings stay on this device.
@@ -42,5 +42,5 @@ export default function AboutPage({onOpenPage}) {
 const styles = StyleSheet.create({
   identity: {alignItems: 'center', paddingTop: 24, paddingBottom: 8},
   name: {marginTop: 12},
-  promise: {padding: 14},
+  privacyText: {padding: 14},
 });

@@ -1,12 +1,10 @@
-// The questions and reports that organizing operations share.
+// The reports that organizing operations share.
 import {getEnv} from 'mobx-state-tree';
 import {applySheetEdits} from '../../files/organizing/sheet_edits';
 import {formatNumber} from '../../utils/formatting';
 import {removeSheetExtension} from '../../utils/paths';
 
 const MAX_LISTED_PATH_COUNT = 5;
-
-export const CANCEL_BUTTON = {id: 'cancel', label: 'Cancel', style: 'cancel'};
 
 export function formatPathList(paths) {
   const lines = [...paths]
@@ -18,15 +16,6 @@ export function formatPathList(paths) {
     ...lines,
     ...(otherCount > 0 ? [`and ${formatNumber(otherCount)} more`] : []),
   ].join('\n');
-}
-
-// Resolves to whether the writer chose the action called `label`.
-export async function confirmAction(root, {label, style, ...content}) {
-  const answer = await getEnv(root).dialogs.showDialog({
-    ...content,
-    buttons: [CANCEL_BUTTON, {id: 'confirm', label, style}],
-  });
-  return answer === 'confirm';
 }
 
 // Applies `edits` with progress, names the sheets that were left out, and offers

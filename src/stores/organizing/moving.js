@@ -17,7 +17,8 @@ import {
   joinPath,
   removeSheetExtension,
 } from '../../utils/paths';
-import {applyAndReportEdits, CANCEL_BUTTON} from './dialogs';
+import {CANCEL_BUTTON} from '../confirmation';
+import {applyAndReportEdits} from './dialogs';
 
 // Resolves to the message that says why the item cannot take toPath, or to null.
 export async function findMoveProblem(root, fromPath, toPath) {

@@ -3,7 +3,8 @@ import {planTagRename} from '../../files/organizing/tag_plan';
 import {isValidTagName, normalizeTagName} from '../../markdown/tags';
 import {formatCount} from '../../utils/formatting';
 import {getComparisonKey} from '../../utils/paths';
-import {applyAndReportEdits, confirmAction} from './dialogs';
+import {confirmAction} from '../confirmation';
+import {applyAndReportEdits} from './dialogs';
 
 // Resolves to the new name, or to null for a cancellation.
 async function askForTagName(root, oldName) {
@@ -57,7 +58,6 @@ export async function renameTag(root, oldName) {
     title: `Rename #${oldName} to #${newName}?`,
     message: `${sheets} will change.${mergeNote}`,
     label: 'Rename',
-    style: 'default',
   });
   if (!isConfirmed) {
     return;

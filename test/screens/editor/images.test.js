@@ -72,7 +72,7 @@ describe('inserting', () => {
     expect(app.libraryFiles.listFilePaths()).toEqual(['Trip/Notes.md']);
   });
 
-  it('refuses an oversized picture with its size and the limit', async () => {
+  it('refuses an oversized image with its size and the limit', async () => {
     const app = await openNotes();
 
     await insertPhoto(app, () => {
@@ -84,7 +84,7 @@ describe('inserting', () => {
     );
   });
 
-  it('refuses a file that is not a picture', async () => {
+  it('refuses a file that is not an image', async () => {
     const app = await openNotes();
 
     await insertPhoto(app, () => ({

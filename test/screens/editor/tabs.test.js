@@ -27,7 +27,7 @@ it('switches sheets from the tab strip without reopening them', async () => {
   expect(app.editorPage.getMessages('openDocument')).toHaveLength(2);
 });
 
-it('shows the neighbouring tab after the active one closes', async () => {
+it('shows the adjacent tab after the active one closes', async () => {
   const app = await openBothSheets();
 
   await pressButton('Close Two');

@@ -79,7 +79,7 @@ describe('writing modes', () => {
     });
   });
 
-  it('leaves only the way out in Composition', async () => {
+  it('shows only the exit button in Composition', async () => {
     await startTyping();
 
     await selectMenuItem('More', 'Composition');

@@ -212,7 +212,7 @@ describe('deleting a group', () => {
     expect(screen.queryByRole('button', {name: 'a'})).toBeNull();
   });
 
-  it('shows that a slow deletion is under way', async () => {
+  it('shows that a slow deletion is in progress', async () => {
     const app = await askToDeleteGroup();
     delayFileCalls(app, 'deleteItem', 2000);
 

@@ -192,7 +192,7 @@ describe('opening and leaving', () => {
     ).toBeNull();
   });
 
-  it('closes by itself when the other change is taken back', async () => {
+  it('closes by itself when the other change is reverted', async () => {
     const app = await renderConflict();
 
     app.libraryFiles.setFile('Plan.md', 'one');

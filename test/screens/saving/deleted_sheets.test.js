@@ -111,7 +111,7 @@ describe('a sheet that a sync tool puts back', () => {
   });
 });
 
-describe('removing for good', () => {
+describe('permanent removal', () => {
   it('also removes the versions and the goal', async () => {
     const app = await renderDeletedSheet();
 
@@ -131,7 +131,7 @@ describe('removing for good', () => {
     expect(await app.listVersions()).toHaveLength(1);
   });
 
-  it('spares the versions of a file that now has the path', async () => {
+  it('keeps the versions of a file that now has the path', async () => {
     const app = await renderDeletedSheet();
     app.libraryFiles.setFile(PATH, 'other');
 

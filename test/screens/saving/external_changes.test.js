@@ -23,7 +23,7 @@ describe('a sheet without unsaved edits', () => {
     expect(app.countWrites()).toBe(0);
   });
 
-  it('reloads at once when the folder watch fires', async () => {
+  it('reloads at once when the directory watch fires', async () => {
     const app = await renderWithSheet();
 
     app.libraryFiles.setFile('Plan.md', 'two');

@@ -162,7 +162,7 @@ describe('a full disk', () => {
   });
 });
 
-describe('lost folder access', () => {
+describe('lost directory access', () => {
   async function renderLostAccess() {
     const app = await renderWithSheet();
     app.libraryFiles.setAccessible(false);
@@ -178,7 +178,7 @@ describe('lost folder access', () => {
     ).toBeOnTheScreen();
   });
 
-  it('writes the unsaved text when the folder is chosen again', async () => {
+  it('writes the unsaved text when the directory is chosen again', async () => {
     const app = await renderLostAccess();
     await app.killAndRelaunchApp();
 
@@ -209,7 +209,7 @@ describe('a damaged database', () => {
     return app;
   }
 
-  it('is set aside, and the writer is told', async () => {
+  it('is set aside, and the user is notified', async () => {
     const app = await renderDamagedDatabase();
 
     expect(app.sqlite.setAsideFileNames).toEqual(['deckle.sqlite']);

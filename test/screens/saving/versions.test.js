@@ -108,7 +108,7 @@ describe('the screen', () => {
 });
 
 describe('restoring', () => {
-  it('is taken back by Undo', async () => {
+  it('is reverted by Undo', async () => {
     const app = await renderEditedSheet();
     await pressButton('Restore This Version');
     expect(app.getFileText()).toBe('# left at dawn');
