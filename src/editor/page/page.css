@@ -17,6 +17,10 @@ body {
   background: var(--color-selection);
 }
 
+.unfocused-selection {
+  background: var(--color-selection);
+}
+
 body .cm-editor {
   --page-padding-top: 12px;
   --page-padding-bottom: 96px;

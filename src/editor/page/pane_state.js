@@ -12,6 +12,7 @@ import {
 } from './rendering';
 import {searchExtensions} from './search/highlighting';
 import {textDirection} from './view/text_direction';
+import {unfocusedSelection} from './view/unfocused_selection';
 import {getWritingModeExtensions} from './writing_modes';
 
 // Keeps the typing line clear of the toolbar.
@@ -33,6 +34,7 @@ const FORMATTED_PANE = [
 function getViewExtensions(viewOptions) {
   return [
     viewOptions.view === 'raw' ? RAW_PANE : FORMATTED_PANE,
+    viewOptions.view === 'dual' ? unfocusedSelection : [],
     getWritingModeExtensions(viewOptions),
   ];
 }

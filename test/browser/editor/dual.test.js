@@ -12,8 +12,12 @@ const FORMATTED_PANE = '.pane-formatted';
 
 const openEditor = setUpEditorSuite();
 
-function openDual(markedText) {
-  return openEditor(markedText, {view: 'dual', viewport: TABLET_VIEWPORT});
+function openDual(markedText, options) {
+  return openEditor(markedText, {
+    view: 'dual',
+    viewport: TABLET_VIEWPORT,
+    ...options,
+  });
 }
 
 function getPaneContent({page}, paneSelector) {
@@ -28,6 +32,13 @@ async function typeInPane(editor, paneSelector, text) {
 async function scrollPane(editor, paneSelector, distance) {
   await editor.page.locator(paneSelector).hover();
   await editor.page.mouse.wheel(0, distance);
+}
+
+function expectSelectionMarks({page}, containerSelector, expectedTexts) {
+  const marks = page.locator(`${containerSelector} .unfocused-selection`);
+  return waitUntil(async () =>
+    expect(await marks.allTextContents()).toEqual(expectedTexts),
+  );
 }
 
 it('shows Raw to the left of Formatted', async () => {
@@ -52,6 +63,18 @@ it('shows what is typed in either pane in both', async () => {
   ]);
   await expectMarkedText(editor, 'ab‸');
 });
+
+it.each([RAW_PANE, FORMATTED_PANE])(
+  'gives the focus to %s on a click in it',
+  async paneSelector => {
+    const editor = await openDual('‸one two');
+
+    await getPaneContent(editor, paneSelector).click();
+
+    await expectMarkedText(editor, 'one two‸');
+    expect(await editor.page.locator(`${paneSelector} :focus`).count()).toBe(1);
+  },
+);
 
 it('undoes in Raw what was done in Formatted', async () => {
   const editor = await openDual('«a»');
@@ -86,6 +109,45 @@ it('shares the selection', async () => {
       'o',
     ),
   );
+});
+
+it.each([
+  [RAW_PANE, FORMATTED_PANE],
+  [FORMATTED_PANE, RAW_PANE],
+])(
+  'marks a selection made in %s only in %s',
+  async (focusedPane, otherPane) => {
+    const editor = await openDual('‸one two');
+    await getPaneContent(editor, focusedPane).click();
+
+    await editor.page.keyboard.press('Shift+ArrowLeft');
+
+    await expectSelectionMarks(editor, otherPane, ['o']);
+    await expectSelectionMarks(editor, focusedPane, []);
+  },
+);
+
+it('types where a tap lands in the pane that marks the selection', async () => {
+  const editor = await openDual('«one» two', {
+    contextOptions: {hasTouch: true},
+  });
+  await expectSelectionMarks(editor, RAW_PANE, ['one']);
+
+  await getPaneContent(editor, RAW_PANE).tap();
+  await expectMarkedText(editor, 'one two‸');
+  await editor.page.keyboard.type('s');
+
+  await expectMarkedText(editor, 'one twos‸');
+});
+
+it('marks no selection after leaving Dual', async () => {
+  const editor = await openDual('«one» two');
+  await editor.page.evaluate(() => document.activeElement.blur());
+  await expectSelectionMarks(editor, 'body', ['one', 'one']);
+
+  await editor.setViewOptions({view: 'formatted'});
+
+  await expectSelectionMarks(editor, 'body', []);
 });
 
 it('shares folds', async () => {

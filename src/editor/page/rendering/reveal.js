@@ -104,6 +104,11 @@ export function getRevealedRange(state) {
   return state.field(revealField).range;
 }
 
+// Becomes true only after the tap that gave the focus has set its cursor.
+export function hasPaneFocus(state) {
+  return state.field(revealField).hasFocus;
+}
+
 export function areRangesTouching(firstRange, secondRange) {
   return firstRange.from <= secondRange.to && firstRange.to >= secondRange.from;
 }

@@ -10,6 +10,13 @@ const HISTORY_ANNOTATION_TYPES = [
   isolateHistory,
 ];
 
+// CodeMirror moves the native selection, and with it the focus, to any view that
+// gets a `select.pointer` transaction.
+function getMirroredValue(transaction, annotationType) {
+  const value = transaction.annotation(annotationType);
+  return value === 'select.pointer' ? 'select' : value;
+}
+
 // Repeats a transaction of one Dual pane in the other pane, `targetView`.
 export function mirrorTransaction(
   transaction,
@@ -24,7 +31,7 @@ export function mirrorTransaction(
   }
   const historyAnnotations = HISTORY_ANNOTATION_TYPES.filter(
     type => transaction.annotation(type) !== undefined,
-  ).map(type => type.of(transaction.annotation(type)));
+  ).map(type => type.of(getMirroredValue(transaction, type)));
   targetView.dispatch({
     changes: transaction.changes,
     selection: transaction.selection,

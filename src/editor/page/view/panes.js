@@ -3,6 +3,7 @@ import {documentContext} from '../context';
 import {createPaneState} from '../pane_state';
 import {getFoldedHeadingOffsets, isMirroredEffect} from '../rendering';
 import {mirrorTransaction, synchronizeScroll} from './dual_panes';
+import {unfocusedSelection} from './unfocused_selection';
 
 const ACTIVATION_EVENT_TYPES = [
   'pointerdown',
@@ -95,7 +96,7 @@ export function createPanes({parent, onScroll}) {
           foldedHeadingOffsets: getFoldedHeadingOffsets(state),
           isReadOnly: state.readOnly,
           viewOptions: {...viewOptions, view: 'raw'},
-          extensions,
+          extensions: [extensions, unfocusedSelection],
         }),
       );
       primaryView.dom.before(secondaryView.dom);
