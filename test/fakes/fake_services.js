@@ -3,7 +3,7 @@ import {createMemoryLibraryFiles} from './memory_library_files';
 import {createMemorySqlite} from './memory_sqlite';
 import {createFakeWebView, DatePicker, MenuView} from './views';
 
-export const LIBRARY_LOCATION = {
+const LIBRARY_LOCATION = {
   rootUri: 'file:///Writing',
   bookmark: 'bookmark',
   name: 'Writing',

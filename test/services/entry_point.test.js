@@ -21,7 +21,7 @@ async function launchApp(getRoot) {
 }
 
 // index.js builds its services once, so one test walks the whole flow.
-it('chooses a folder, writes, searches, exports and relaunches', async () => {
+it('chooses a directory, writes, searches, exports and relaunches', async () => {
   jest.useFakeTimers();
   await setWindowSize(PHONE_WINDOW);
   const editorPage = createFakeEditorPage();

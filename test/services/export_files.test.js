@@ -63,7 +63,7 @@ it('runs PDF jobs one at a time', async () => {
   expect(phone.pdfJobs).toHaveLength(2);
 });
 
-it('gives up on a PDF job that never answers', async () => {
+it('times out a PDF job that never settles', async () => {
   jest.useFakeTimers();
   phone.generatePDF = () => new Promise(() => {});
   const results = Promise.allSettled([createPdf('Plan.pdf')]);

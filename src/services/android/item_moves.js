@@ -48,9 +48,9 @@ export async function recoverMove(tree, {id, paths: [fromPath, toPath]}) {
   const temporaryPath = getTemporaryPath(toPath, id);
   const backupPath = getBackupPath(fromPath, id);
   if (await tree.findItem(backupPath)) {
-    const isCopyInPlace =
+    const isCopyAtDestination =
       !(await tree.findItem(temporaryPath)) && (await tree.findItem(toPath));
-    await (isCopyInPlace
+    await (isCopyAtDestination
       ? tree.removeItem(backupPath)
       : restoreBackup(tree, fromPath, id));
   }

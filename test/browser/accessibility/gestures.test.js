@@ -52,7 +52,7 @@ it('offers pull to refresh as a menu item', async () => {
   expect(await readMenuItems(app)).toContain('Refresh List');
 });
 
-it('resizes a picture without dragging its handles', async () => {
+it('resizes an image without dragging its handles', async () => {
   const app = await showScene('editor_image_selected');
 
   await app.tapButton('Make picture smaller');

@@ -120,7 +120,7 @@ it('opens the grid on the tapped cell and saves it', async () => {
   );
 });
 
-it('writes a width when a corner of a picture is dragged', async () => {
+it('writes a width when a corner of an image is dragged', async () => {
   const app = await openApp({
     files: {
       'Trip.md': '<img src="map.png" alt="Map" width="200">\n',

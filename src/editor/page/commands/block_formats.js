@@ -3,7 +3,7 @@ import {advanceMarker, findSiblings} from '../syntax/list_structure';
 import {findEnclosingNode} from '../syntax/nodes';
 import {createPrefixSpec} from './specs';
 
-export const SETEXT_HEADING_NAMES = ['SetextHeading1', 'SetextHeading2'];
+const SETEXT_HEADING_NAMES = ['SetextHeading1', 'SetextHeading2'];
 
 // The selected lines that have text, or else the line of the cursor.
 function getTargetLines(state) {

@@ -1,13 +1,13 @@
 import {countColumn} from '@codemirror/state';
 
-const TAB_SIZE = 4;
+export const TAB_SIZE = 4;
 const PREFIX_PATTERN =
   /^((?:[ \t]*> ?)*)([ \t]*)(?:([-+*]|\d{1,9}[.)])([ \t]+)(\[[ xX]\] )?)?(#{1,6}(?:[ \t]+|$))?/;
 
 // Splits a line into its block markup, which is, in order: `quote`, `indent`,
 // list `marker`, `gap`, task `box` and `heading`. An absent part is ''.
 // The result extends CodeMirror's Line with those parts and their offsets.
-export function parseLine({from, to, number, text}) {
+function parseLine({from, to, number, text}) {
   const [prefix, quote, indent, marker = '', gap = '', box = '', heading = ''] =
     PREFIX_PATTERN.exec(text);
   const indentFrom = from + quote.length;
@@ -27,7 +27,6 @@ export function parseLine({from, to, number, text}) {
     heading,
     indentFrom,
     markerFrom,
-    boxFrom: markerFrom + marker.length + gap.length,
     headingFrom: contentFrom - heading.length,
     contentFrom,
     quoteDepth: quote.split('>').length - 1,

@@ -8,11 +8,7 @@ import './containers.css';
 // Deeper nesting would leave a phone no room for the text.
 const MAX_CELL_COUNT = 7;
 const BULLET_STYLE_COUNT = 3;
-const VERBATIM_BLOCK_NAMES = new Set([
-  'FencedCode',
-  'CodeBlock',
-  'FrontMatter',
-]);
+const PANEL_BLOCK_NAMES = new Set(['FencedCode', 'CodeBlock', 'FrontMatter']);
 
 function createCellElement(cell) {
   const className = `md-prefix-${cell.kind}`;
@@ -97,7 +93,7 @@ export function renderLineLayout(line, context) {
   const isBlank =
     !/\S/.test(line.text.slice(prefix.to - line.from)) &&
     cells.every(({kind}) => kind === 'quote' || kind === 'indent') &&
-    !VERBATIM_BLOCK_NAMES.has(leafBlock?.name);
+    !PANEL_BLOCK_NAMES.has(leafBlock?.name);
   if (isBlank && !(context.isRevealed(line) && context.revealedRange.empty)) {
     context.addLineClass(line, 'md-blank');
     context.addMark(text, 'md-block-text');

@@ -1,10 +1,10 @@
 import {countColumn, findColumn} from '@codemirror/state';
+import {TAB_SIZE} from '../../syntax/line_prefix';
 import {getFootnoteNumber} from '../definitions';
 import {getLineBlocks} from '../syntax';
 
 // Five spaces or more after a marker start indented code.
 const MARKER_SPACING_PATTERN = /^(?: {1,4}(?=\S)|[ \t])/;
-const TAB_SIZE = 4;
 const NOTE_INDENT_COLUMNS = 4;
 // Widths are in units of the text size.
 const QUOTE_WIDTH = 1;
@@ -128,7 +128,7 @@ class PrefixReader {
   }
 }
 
-// Returns the markup that places `line` in quotes, lists and footnotes: `to` is
+// Returns the markup that nests `line` in quotes, lists and footnotes: `to` is
 // its end, `cells` what is drawn for it, and `blocks` the enclosing nodes.
 export function getLinePrefix(state, line) {
   const reader = new PrefixReader(state, line);

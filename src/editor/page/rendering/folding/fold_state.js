@@ -64,7 +64,7 @@ function updateEditedFold(fold, transaction) {
     : mappedFold;
 }
 
-export function isSelectionInFold(selectionRange, fold) {
+function isSelectionInFold(selectionRange, fold) {
   const endsInFold =
     selectionRange.to === fold.to && selectionRange.from > fold.from;
   return endsInFold || hasEndInside(selectionRange, fold);
