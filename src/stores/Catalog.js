@@ -10,7 +10,6 @@ import {findAnchorRange, parseQueryTerms} from '../files/indexing/text_folding';
 import {
   buildGroupTree,
   buildTagTree,
-  filterSheetsByTag,
   flattenTree,
 } from '../files/indexing/trees';
 import {createLinkResolver} from '../markdown/link_resolution';
@@ -109,9 +108,6 @@ const Catalog = types
       },
       findAttachment(fileName, fromPath) {
         return attachmentFinder.get()(fileName, fromPath);
-      },
-      listSheetsWithTag(tagName) {
-        return filterSheetsByTag(self.sheets, tagName);
       },
       // The 20 best {sheet, ranges}; `ranges` are the matched parts of the name.
       matchSheetNames(query) {

@@ -1,3 +1,4 @@
+import {filterSheetsByTag} from '../../../src/files/indexing/trees';
 import {scanTestCatalog} from '../../support/catalog';
 
 function listCounts(nodes, field) {
@@ -53,10 +54,9 @@ describe('tags', () => {
   it('select a node and its descendants', async () => {
     const {catalog} = await scanTestCatalog(FILES);
 
-    expect(catalog.listSheetsWithTag('project').map(row => row.path)).toEqual([
-      'a.md',
-      'b.md',
-    ]);
+    expect(
+      filterSheetsByTag(catalog.sheets, 'project').map(row => row.path),
+    ).toEqual(['a.md', 'b.md']);
   });
 
   it('match in either normalization form', async () => {
