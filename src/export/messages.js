@@ -13,6 +13,10 @@ const SKIP_REASONS = {
   unreadable: "couldn't be read",
 };
 
+function describeUnknownCause({message}) {
+  return `${message.replace(/\.$/, '')}. Try again.`;
+}
+
 function describeReadFailure(error) {
   if (error instanceof FileNotFound) {
     return 'is no longer in your folder.';
@@ -25,13 +29,13 @@ function describeReadFailure(error) {
   if (error instanceof InvalidText) {
     return "isn't UTF-8 text.";
   }
-  return `couldn't be read: ${error.message}`;
+  return `couldn't be read: ${describeUnknownCause(error)}`;
 }
 
 export function describeFailure(error) {
   return error instanceof SheetUnreadable
     ? `“${getSheetName(error.path)}” ${describeReadFailure(error.cause)}`
-    : error.message;
+    : describeUnknownCause(error);
 }
 
 // Returns {title, message}, where the message names at most `maxCount` images.
