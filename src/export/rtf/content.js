@@ -8,7 +8,7 @@ import {
   HIGHLIGHT_COLOR,
 } from '../styles/paragraph_styles';
 import {escapeRtf, joinWords} from './formatting';
-import {formatPicture} from './pictures';
+import {formatImage} from './images';
 
 const NOTE_NUMBER = '{\\super\\chftn}';
 
@@ -71,7 +71,7 @@ export function createContentWriter({
       case 'tab':
         return '\\tab ';
       case 'image':
-        return formatPicture(run);
+        return formatImage(run);
       default:
         return formatCitation(run);
     }

@@ -1,7 +1,6 @@
-import {convertToTwips} from '../styles/page_layout';
+import {convertLineSpacing, convertToTwips} from '../styles/page_layout';
 import {getParagraphBorders} from '../styles/paragraph_styles';
 
-const SINGLE_LINE = 240;
 const ALIGNMENT_WORDS = {
   left: '\\ql',
   center: '\\qc',
@@ -92,9 +91,7 @@ export function createFormatter() {
       `\\ri${convertToTwips(properties.rightIndent)}`,
       `\\sb${convertToTwips(properties.spaceBefore)}`,
       `\\sa${convertToTwips(properties.spaceAfter)}`,
-      `\\sl${Math.round(
-        properties.lineSpacing * SINGLE_LINE,
-      )}\\slmult1\\widctlpar`,
+      `\\sl${convertLineSpacing(properties.lineSpacing)}\\slmult1\\widctlpar`,
       properties.isCompact && '\\contextualspace',
       properties.isKeptWithNext && '\\keep\\keepn',
       properties.startsPage && '\\pagebb',

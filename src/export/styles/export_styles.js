@@ -17,7 +17,7 @@ const TYPEWRITER = {
 };
 const MONOSPACE = {...TYPEWRITER, fontId: 'jetbrains-mono'};
 
-const INK = '#1C1C1E';
+const TEXT_COLOR = '#1C1C1E';
 const BLACK = '#000000';
 
 // Lengths are in points. `lineSpacing` is a word processor's multiple of single
@@ -26,7 +26,7 @@ const BLACK = '#000000';
 const DEFAULTS = {
   margins: {top: 72, right: 72, bottom: 72, left: 72},
   blockSpacing: 10,
-  linkColor: INK,
+  linkColor: TEXT_COLOR,
   ruleColor: '#CFCFD2',
   hasChapterBreaks: false,
   indentsFirstParagraph: false,
@@ -46,7 +46,7 @@ const STYLE_TABLE = {
     body: {
       font: SANS,
       size: 10.5,
-      color: INK,
+      color: TEXT_COLOR,
       lineSpacing: 1.35,
       spaceAfter: 10,
     },
@@ -64,7 +64,7 @@ const STYLE_TABLE = {
     body: {
       font: OFFICE_SERIF,
       size: 11,
-      color: INK,
+      color: TEXT_COLOR,
       lineSpacing: 1.3,
       spaceAfter: 9,
     },
@@ -119,7 +119,7 @@ const STYLE_TABLE = {
     body: {
       font: SERIF,
       size: 12,
-      color: INK,
+      color: TEXT_COLOR,
       lineSpacing: 1.3,
       alignment: 'justify',
       firstLineIndent: 18,
@@ -142,7 +142,7 @@ const STYLE_TABLE = {
     body: {
       font: OFFICE_SERIF,
       size: 10.5,
-      color: INK,
+      color: TEXT_COLOR,
       lineSpacing: 1.25,
       spaceAfter: 8,
     },
@@ -197,7 +197,7 @@ const STYLE_TABLE = {
     body: {
       font: LEGIBLE_SANS,
       size: 10.5,
-      color: INK,
+      color: TEXT_COLOR,
       lineSpacing: 1.25,
       spaceAfter: 7,
     },
@@ -205,8 +205,8 @@ const STYLE_TABLE = {
     headingLevels: [
       {
         size: 20,
-        color: INK,
-        border: {side: 'bottom', width: 1, color: INK, padding: 6},
+        color: TEXT_COLOR,
+        border: {side: 'bottom', width: 1, color: TEXT_COLOR, padding: 6},
       },
       {size: 14},
       {size: 11},

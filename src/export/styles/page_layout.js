@@ -41,6 +41,11 @@ export function convertToTwips(points) {
   return Math.round(points * 20);
 }
 
+// Word and RTF state line spacing in 240ths of a line.
+export function convertLineSpacing(lineSpacing) {
+  return Math.round(lineSpacing * 240);
+}
+
 // From the paper's edge to the running header or footer inside `margin`.
 export function getPageNumberDistance(margin) {
   return margin / 2;

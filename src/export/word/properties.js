@@ -1,11 +1,10 @@
-import {convertToTwips} from '../styles/page_layout';
+import {convertLineSpacing, convertToTwips} from '../styles/page_layout';
 import {getParagraphBorders} from '../styles/paragraph_styles';
 import {createOptionalXml, createValueXml, createXml, formatColor} from './xml';
 
 // Word rejects a file whose property elements are out of schema order, so the
 // arrays in this module are ordered.
 
-const SINGLE_LINE = 240;
 const BORDER_UNITS_PER_POINT = 8;
 
 function convertOptionalLength(points) {
@@ -68,7 +67,7 @@ function createSpacing({spaceBefore, spaceAfter, lineSpacing}) {
   return createXml('w:spacing', {
     'w:before': convertOptionalLength(spaceBefore),
     'w:after': convertOptionalLength(spaceAfter),
-    'w:line': lineSpacing && Math.round(lineSpacing * SINGLE_LINE),
+    'w:line': lineSpacing && convertLineSpacing(lineSpacing),
     'w:lineRule': lineSpacing && 'auto',
   });
 }

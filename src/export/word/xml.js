@@ -1,13 +1,9 @@
 import {DOMImplementation, XMLSerializer} from '@xmldom/xmldom';
+import {removeIllegalCharacters} from '../characters';
 
 export const XML_DECLARATION =
   '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const CONTENT_MARKER = 'content';
-
-// XML 1.0 has no way to write these control characters and noncharacters. A lone
-// surrogate needs no filter: UTF-8 encoding replaces it.
-// eslint-disable-next-line no-control-regex
-const ILLEGAL_CHARACTER_PATTERN = /[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
 
 export const SCHEMA_ROOT = 'http://schemas.openxmlformats.org';
 export const RELATIONSHIP_NAMESPACE = `${SCHEMA_ROOT}/officeDocument/2006/relationships`;
@@ -21,10 +17,6 @@ export const WORD_NAMESPACES = {
 
 const xmlDocument = new DOMImplementation().createDocument(null, '');
 const serializer = new XMLSerializer();
-
-function removeIllegalCharacters(text) {
-  return text.replace(ILLEGAL_CHARACTER_PATTERN, '');
-}
 
 // Skips undefined attributes and falsy children. A string child is text.
 export function createXml(tagName, attributes = {}, children = []) {

@@ -3,6 +3,7 @@ import {exportHtmlBody} from '../support/exports';
 describe('the dialect', () => {
   it.each([
     ['front matter', '---\nsecret: 1\n---\nText'],
+    ['front matter after a second BOM', '\ufeff---\nsecret: 1\n---\nText'],
     ['an HTML comment', '<!-- secret -->\n\nText'],
     ['a percent comment', '%%secret%%\n\nText'],
     ['an inline comment', 'Te%%secret%%xt'],

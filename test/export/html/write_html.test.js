@@ -27,6 +27,12 @@ describe.each(['html', 'pdf'])('formatId=%s', formatId => {
     );
   });
 
+  it('drops control characters from the text', async () => {
+    const {html, text} = await runExport('a\fb\x1ac', {formatId});
+
+    expect(html ?? text).toContain('<p>abc</p>');
+  });
+
   it('keeps the title as text in the head and the running header', async () => {
     const html = await exportPage(formatId, {
       styleId: 'manuscript',

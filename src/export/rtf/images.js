@@ -9,7 +9,7 @@ function formatShapeProperty(name, value) {
   return `{\\sp{\\sn ${name}}{\\sv ${value}}}`;
 }
 
-export function formatPicture({
+export function formatImage({
   image,
   description,
   unrotatedWidth,
