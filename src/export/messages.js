@@ -27,7 +27,7 @@ function describeReadFailure(error) {
     )}, and the limit is ${formatMegabytes(error.maxSize)}.`;
   }
   if (error instanceof InvalidText) {
-    return "isn't UTF-8 text.";
+    return "isn't plain UTF-8 text.";
   }
   return `couldn't be read: ${describeUnknownCause(error)}`;
 }

@@ -73,6 +73,14 @@ function createTransactions(text, edits) {
   });
 }
 
+function expectFreshTrees(text, edits) {
+  for (const {state} of createTransactions(text, edits)) {
+    expect(JSON.stringify(listNodes(syntaxTree(state)))).toBe(
+      JSON.stringify(listNodes(lezerParser.parse(state.doc.toString()))),
+    );
+  }
+}
+
 it('has a tree for the end of a long document as soon as it opens', () => {
   const doc = `${'A paragraph.\n\n'.repeat(20000)}**end**`;
   const state = EditorState.create({doc, extensions: markdownSupport});
@@ -81,13 +89,28 @@ it('has a tree for the end of a long document as soon as it opens', () => {
 });
 
 it('keeps the tree equal to a fresh parse through any edits', () => {
-  const property = fc.property(textArbitrary, editsArbitrary, (text, edits) => {
-    for (const {state} of createTransactions(text, edits)) {
-      expect(JSON.stringify(listNodes(syntaxTree(state)))).toBe(
-        JSON.stringify(listNodes(lezerParser.parse(state.doc.toString()))),
-      );
-    }
-  });
+  const property = fc.property(textArbitrary, editsArbitrary, expectFreshTrees);
+
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+it('keeps the tree equal to a fresh parse while letters and spaces are typed', () => {
+  const keystrokesArbitrary = fc.array(
+    fc.record({
+      offset: fc.nat(),
+      deletedLength: fc.constant(0),
+      insert: fc.constantFrom('a', ' '),
+    }),
+    {minLength: 10, maxLength: 10},
+  );
+  const proseArbitrary = fc
+    .array(createTextArbitrary({maxLength: 6}), {minLength: 40, maxLength: 40})
+    .map(parts => parts.join('\n\nSome plain words'));
+  const property = fc.property(
+    proseArbitrary,
+    keystrokesArbitrary,
+    expectFreshTrees,
+  );
 
   fc.assert(property, PROPERTY_OPTIONS);
 });

@@ -23,8 +23,8 @@ export function createEditorHandlers(host, parent) {
     parent,
     documents,
     extensions: createCommandBindings({host, runCommand}),
-    onUpdate() {
-      reporter.scheduleReports();
+    onUpdate({docChanged}) {
+      reporter.scheduleReports({isTyping: docChanged});
       search.scheduleRecount();
     },
     onScroll: () => reporter.scheduleReports(),

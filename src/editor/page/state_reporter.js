@@ -2,8 +2,9 @@ import {getCommandState} from './commands/command_state';
 import {getFoldedHeadingOffsets} from './rendering';
 
 const EDITOR_STATE_INTERVAL = 300;
-// Each report parses the cursor's paragraph, so it must not follow every key.
-const COMMAND_STATE_INTERVAL = 250;
+const COMMAND_STATE_INTERVAL = 80;
+// Typing rarely changes the active commands, and a report parses the paragraph.
+const TYPING_INTERVAL = 500;
 
 // Returns {scheduleReport, flushReport} for one message type. A report is
 // sent when `getPayload` returns a payload that differs from the last one.
@@ -22,8 +23,8 @@ export function createReporter({host, type, interval, getPayload}) {
     }
   }
 
-  function scheduleReport() {
-    timer ??= setTimeout(flushReport, interval);
+  function scheduleReport(delay = interval) {
+    timer ??= setTimeout(flushReport, delay);
   }
 
   return {scheduleReport, flushReport};
@@ -89,9 +90,10 @@ export function createStateReporter(host, workspace) {
     flushCommandState: commandStateReporter.flushReport,
     reportFocus,
 
-    scheduleReports() {
-      editorStateReporter.scheduleReport();
-      commandStateReporter.scheduleReport();
+    scheduleReports({isTyping = false} = {}) {
+      const delay = isTyping ? TYPING_INTERVAL : undefined;
+      editorStateReporter.scheduleReport(delay);
+      commandStateReporter.scheduleReport(delay);
     },
   };
 }

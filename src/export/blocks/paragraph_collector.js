@@ -1,10 +1,6 @@
+import {isRightToLeft} from '../../utils/text_direction';
 import {MARKER_INDENT} from './lists';
-import {
-  collapseSpace,
-  createPreformattedRuns,
-  isRightToLeft,
-  trimFinalSpace,
-} from './runs';
+import {collapseSpace, createPreformattedRuns, trimFinalSpace} from './runs';
 
 const BODY_STYLE_IDS = ['BodyText', 'FirstParagraph'];
 const SPACED_STYLE_PATTERN = /^(Heading|SceneBreak)/;

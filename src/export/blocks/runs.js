@@ -2,8 +2,6 @@ import {getCitation} from '../document/footnotes';
 
 const POINTS_PER_PIXEL = 0.75;
 const COLLAPSIBLE_SPACE_PATTERN = /[ \t\n\r]{2,}|[\t\n\r]/g;
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-const LETTER_PATTERN = /\p{L}/u;
 
 function createFormatEntries(tagNames, format) {
   return tagNames.split(' ').map(tagName => [tagName, format]);
@@ -97,9 +95,4 @@ export function groupRunsByLink(runs) {
     }
   }
   return groups;
-}
-
-// The first letter decides, as with HTML's dir="auto".
-export function isRightToLeft(text) {
-  return RIGHT_TO_LEFT_PATTERN.test(LETTER_PATTERN.exec(text)?.[0] ?? '');
 }

@@ -1,5 +1,6 @@
+import {isRightToLeft} from '../../utils/text_direction';
 import {getParagraphOverrides} from '../blocks/paragraph_collector';
-import {groupRunsByLink, isRightToLeft} from '../blocks/runs';
+import {groupRunsByLink} from '../blocks/runs';
 import {createDrawing} from './drawing';
 import {createParagraphProperties, createRunProperties} from './properties';
 import {listTableWriters} from './tables';

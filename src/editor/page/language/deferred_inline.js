@@ -74,15 +74,15 @@ export function createInlineParser(parser) {
   });
 }
 
-// Returns a parser that yields the same tree as `parser`, but pays for the
-// inline content of a paragraph only when that content is read.
-export function deferInlineParsing(parser) {
+// Returns a function from a paragraph's text to its tree, which pays for the
+// inline content only when that content is read.
+export function createParagraphBuilder(parser) {
   const inlineParser = createInlineParser(parser);
   const paragraphType = parser.nodeSet.types.find(
     type => type.name === 'Paragraph',
   );
 
-  function createParagraphTree(text) {
+  return function createParagraphTree(text) {
     if (
       text.length > MAX_INLINE_LENGTH ||
       !POSSIBLE_MARKUP_PATTERN.test(text)
@@ -91,8 +91,12 @@ export function deferInlineParsing(parser) {
     }
     const content = new DeferredTree(inlineParser, text);
     return new Tree(paragraphType, [content], [0], text.length);
-  }
+  };
+}
 
+// Returns a parser that yields the same tree as `parser`, with its paragraphs
+// from createParagraphTree.
+export function deferInlineParsing(parser, createParagraphTree) {
   const paragraphParser = {
     nextLine: () => false,
     finish(context, leaf) {

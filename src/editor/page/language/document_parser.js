@@ -1,5 +1,6 @@
 import {NodeType, Parser, Tree} from '@lezer/common';
 import {catchStackOverflow} from './stack_overflow';
+import {findTypedParagraph} from './typed_paragraph';
 
 const MAX_GROUP_SIZE = 64;
 const MIN_WIDER_MARGIN = 1000;
@@ -101,9 +102,10 @@ function findRestartOffset(doc, oldTree, changeFrom) {
 // complete in every state. After an edit it parses only the nearby blocks:
 // Lezer's own reuse visits a large share of a long document's blocks.
 export class DocumentParser extends Parser {
-  constructor(parser) {
+  constructor(parser, createParagraphTree) {
     super();
     this.parser = parser;
+    this.createParagraphTree = createParagraphTree;
     this.documentType = parser.parse('').type;
   }
 
@@ -149,6 +151,21 @@ export class DocumentParser extends Parser {
     ) {
       return null;
     }
+    const isOneInsertion = lengthChange === 1 && changeTo === changeFrom + 1;
+    const paragraph =
+      isOneInsertion && findTypedParagraph(doc, oldTree, changeFrom);
+    if (paragraph) {
+      const {from, oldTo, text} = paragraph;
+      const blocks = [{tree: this.createParagraphTree(text), from}];
+      return spliceBlocks(oldTree, {from, oldTo, blocks, length: doc.length});
+    }
+    return this.parseNearbyBlocks(input, fragments, {changeFrom, changeTo});
+  }
+
+  parseNearbyBlocks(input, fragments, {changeFrom, changeTo}) {
+    const {doc} = input;
+    const oldTree = fragments[0].tree;
+    const lengthChange = doc.length - oldTree.length;
     const from = findRestartOffset(doc, oldTree, changeFrom);
 
     // The old tree is valid again from a block that still starts where it did.

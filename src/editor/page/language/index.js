@@ -2,7 +2,11 @@ import {markdownLanguage} from '@codemirror/lang-markdown';
 import {Language, languageDataProp} from '@codemirror/language';
 import {lezerParser} from '../../../markdown/lezer_parser';
 import {DocumentParser} from './document_parser';
-import {createInlineParser, deferInlineParsing} from './deferred_inline';
+import {
+  createInlineParser,
+  createParagraphBuilder,
+  deferInlineParsing,
+} from './deferred_inline';
 
 // lang-markdown's commands recognize a Markdown document by this facet.
 const {data} = markdownLanguage;
@@ -10,13 +14,16 @@ const dialectParser = lezerParser.configure({
   props: [languageDataProp.add({Document: data})],
 });
 
+const createParagraphTree = createParagraphBuilder(dialectParser);
+const blockParser = deferInlineParsing(dialectParser, createParagraphTree);
+
 export const inlineParser = createInlineParser(dialectParser);
 
 // `syntaxTree(state)` always spans the whole document. Entering a Paragraph
 // parses its inline content, so a walk of the whole tree should skip them.
 export const markdownSupport = new Language(
   data,
-  new DocumentParser(deferInlineParsing(dialectParser)),
+  new DocumentParser(blockParser, createParagraphTree),
   [],
   'markdown',
 );
