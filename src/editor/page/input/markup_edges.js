@@ -87,8 +87,14 @@ export const lineEdgeCursorFilter = EditorState.transactionFilter.of(
 // Null when `text` is not typed there, or only lengthens the fence.
 export function insertAfterFence(state, text) {
   const {empty, head} = state.selection.main;
+  // Checked first, because finding the node parses the cursor's paragraph.
+  const followsFenceCharacter = /[`~.-]/.test(
+    state.sliceDoc(Math.max(head - 1, 0), head),
+  );
   const node =
-    empty && findEnclosingNode(state, Object.keys(FENCE_MARK_NAMES), head);
+    empty &&
+    followsFenceCharacter &&
+    findEnclosingNode(state, Object.keys(FENCE_MARK_NAMES), head);
   const closingMark = node && node.getChildren(FENCE_MARK_NAMES[node.name])[1];
   if (closingMark?.to !== head || /^[\s`~.\-–—]/.test(text)) {
     return null;

@@ -19,9 +19,17 @@ const blockParser = deferInlineParsing(dialectParser, createParagraphTree);
 
 export const inlineParser = createInlineParser(dialectParser);
 
+// Code blocks are highlighted outside the tree. Saying so keeps each lookup of
+// language data, which happens on every key, from parsing the paragraph.
+class FlatLanguage extends Language {
+  get allowsNesting() {
+    return false;
+  }
+}
+
 // `syntaxTree(state)` always spans the whole document. Entering a Paragraph
 // parses its inline content, so a walk of the whole tree should skip them.
-export const markdownSupport = new Language(
+export const markdownSupport = new FlatLanguage(
   data,
   new DocumentParser(blockParser, createParagraphTree),
   [],
