@@ -26,7 +26,7 @@ export function createDrawing({run, drawingId, relationshipId}) {
     flipH: image.isMirrored ? 1 : undefined,
   };
 
-  const picture = createXml('pic:pic', {}, [
+  const imageElement = createXml('pic:pic', {}, [
     createXml('pic:nvPicPr', {}, [
       createXml('pic:cNvPr', identity),
       createXml('pic:cNvPicPr'),
@@ -59,7 +59,7 @@ export function createDrawing({run, drawingId, relationshipId}) {
       ]),
       createXml('a:graphic', {}, [
         createXml('a:graphicData', {uri: WORD_NAMESPACES['xmlns:pic']}, [
-          picture,
+          imageElement,
         ]),
       ]),
     ]),
