@@ -251,7 +251,9 @@ describe('a failed export', () => {
     expect(
       screen.getByRole('alert', {name: "Couldn't export Word"}),
     ).toBeOnTheScreen();
-    expect(screen.getByText('No space left on device. Try again.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('No space left on device. Try again.'),
+    ).toBeOnTheScreen();
   });
 
   it('only ever reads the library', async () => {
