@@ -78,6 +78,12 @@ module.exports = {
             selector: 'Literal[regex.flags=/v/]',
             message: 'Hermes does not support the regular expression flag v.',
           },
+          {
+            selector:
+              'NewExpression[callee.name=/\\dArray$/] > CallExpression[callee.property.name=/^(keys|values)$/]',
+            message:
+              'Hermes builds an empty typed array from an iterator. Spread it into an array.',
+          },
         ],
       },
     },

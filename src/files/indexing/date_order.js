@@ -10,6 +10,6 @@ export function sortByDate(sheets, dateField = 'modifiedAt') {
       sheetsByDate.set(date, [sheet]);
     }
   }
-  const dates = new Float64Array(sheetsByDate.keys()).sort().reverse();
+  const dates = new Float64Array([...sheetsByDate.keys()]).sort().reverse();
   return Array.from(dates).flatMap(date => sheetsByDate.get(date));
 }
