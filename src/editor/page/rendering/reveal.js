@@ -3,7 +3,7 @@ import {ViewPlugin} from '@codemirror/view';
 
 const setInputState = StateEffect.define();
 
-// A tap gives the focus, and ends, before `selectionchange` reports its cursor.
+// A tap ends before `selectionchange` reports its cursor.
 // Revealing the markup at the old cursor meanwhile would put the cursor back there.
 const SELECTION_REPORT_DELAY = 50;
 
@@ -77,7 +77,7 @@ const inputStatePlugin = ViewPlugin.define(view => {
   }
 
   const listeners = [
-    [view.contentDOM, 'focus', scheduleAfterSelection],
+    [view.contentDOM, 'focus', scheduleInputState],
     [view.contentDOM, 'blur', scheduleInputState],
     [view.contentDOM, 'mousedown', handleMouseEvent],
     [view.contentDOM, 'keydown', handleMouseEvent],
