@@ -5,8 +5,30 @@ const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const FONTS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets', 'fonts');
 const FONT_LICENSE_SUFFIX = '-LICENSE.txt';
 
-// Their dependencies are tools and type definitions, which the app does not ship.
-const UNEXPANDED_PACKAGE_NAMES = ['react-native', 'react-native-nitro-sqlite'];
+// These packages also depend on tools, which the app does not ship. Each lists
+// the packages that it does put in the bundle, which check_bundles.js verifies.
+const SHIPPED_DEPENDENCIES = {
+  'react-native': [
+    '@babel/runtime',
+    '@react-native/assets-registry',
+    '@react-native/js-polyfills',
+    '@react-native/normalize-colors',
+    '@react-native/virtualized-lists',
+    'abort-controller',
+    'base64-js',
+    'invariant',
+    'memoize-one',
+    'metro-runtime',
+    'nullthrows',
+    'promise',
+    'regenerator-runtime',
+    'scheduler',
+    'stacktrace-parser',
+    'whatwg-fetch',
+  ],
+  'react-native-nitro-sqlite': [],
+  'react-native-webview': ['escape-string-regexp', 'invariant'],
+};
 
 function readManifest(directory) {
   return JSON.parse(
@@ -32,8 +54,13 @@ function readLicenseText(directory) {
     : '';
 }
 
+function listDependencyNames(directory) {
+  const {name, dependencies = {}} = readManifest(directory);
+  return SHIPPED_DEPENDENCIES[name] ?? Object.keys(dependencies);
+}
+
 function collectPackages(directory, entriesByName) {
-  for (const name of Object.keys(readManifest(directory).dependencies ?? {})) {
+  for (const name of listDependencyNames(directory)) {
     if (!entriesByName.has(name) && !name.startsWith('@types/')) {
       const packageDirectory = findPackageDirectory(name, directory);
       entriesByName.set(name, {
@@ -41,9 +68,7 @@ function collectPackages(directory, entriesByName) {
         license: readManifest(packageDirectory).license,
         text: readLicenseText(packageDirectory),
       });
-      if (!UNEXPANDED_PACKAGE_NAMES.includes(name)) {
-        collectPackages(packageDirectory, entriesByName);
-      }
+      collectPackages(packageDirectory, entriesByName);
     }
   }
   return entriesByName;

@@ -3,10 +3,12 @@ const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
+const {buildLicenses} = require('./build_licenses');
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const FORBIDDEN_SOURCE_PATTERN =
   /^(benchmarks|dev|scripts|test)\/|(^|\/)node_modules\/(react-native-web|react-dom)\//;
+const PACKAGE_NAME_PATTERN = /.*node_modules\/((@[^/]+\/)?[^/]+)/;
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -60,13 +62,7 @@ function listSourcePaths(bundlePath) {
   );
 }
 
-function checkPlatform(platform, directory) {
-  const bundlePath = path.join(directory, `${platform}.bundle`);
-  buildBundle(platform, bundlePath);
-  const sourcePaths = listSourcePaths(bundlePath);
-  if (!sourcePaths.includes('index.js')) {
-    throw new Error(`Source map lacks index.js: platform=${platform}`);
-  }
+function checkNoDevelopmentCode(platform, sourcePaths) {
   const forbiddenPaths = sourcePaths.filter(sourcePath =>
     FORBIDDEN_SOURCE_PATTERN.test(sourcePath),
   );
@@ -75,6 +71,30 @@ function checkPlatform(platform, directory) {
       `Development code in the bundle: platform=${platform} paths=${forbiddenPaths}`,
     );
   }
+}
+
+function checkLicenses(platform, sourcePaths) {
+  const listedNames = buildLicenses().map(({name}) => name);
+  const unlistedNames = sourcePaths
+    .map(sourcePath => PACKAGE_NAME_PATTERN.exec(sourcePath)?.[1])
+    .filter(name => name !== undefined && !listedNames.includes(name));
+  if (unlistedNames.length > 0) {
+    const names = [...new Set(unlistedNames)];
+    throw new Error(
+      `Not listed by build_licenses.js: platform=${platform} packages=${names}`,
+    );
+  }
+}
+
+function checkPlatform(platform, directory) {
+  const bundlePath = path.join(directory, `${platform}.bundle`);
+  buildBundle(platform, bundlePath);
+  const sourcePaths = listSourcePaths(bundlePath);
+  if (!sourcePaths.includes('index.js')) {
+    throw new Error(`Source map lacks index.js: platform=${platform}`);
+  }
+  checkNoDevelopmentCode(platform, sourcePaths);
+  checkLicenses(platform, sourcePaths);
   const megabytes = (compileBundle(bundlePath) / 1e6).toFixed(1);
   console.log(
     `${platform}: ${sourcePaths.length} modules, ${megabytes} MB of bytecode`,
