@@ -23,11 +23,26 @@ export const EMPTY_SHEET_FIELDS = {
   sentenceCount: 0,
 };
 
+// Each field is named so that all rows share one hidden class. With a spread, V8
+// gives each frozen row its own, and every pass over the rows misses its caches.
 function createSheetRow(fields) {
   return Object.freeze({
-    ...fields,
+    id: fields.id,
+    path: fields.path,
     name: getSheetName(fields.path),
     groupPath: getParentPath(fields.path),
+    status: fields.status,
+    modifiedAt: fields.modifiedAt,
+    createdAt: fields.createdAt,
+    size: fields.size,
+    contentHash: fields.contentHash,
+    lineEnding: fields.lineEnding,
+    hasBOM: fields.hasBOM,
+    excerpt: fields.excerpt,
+    tags: fields.tags,
+    wordCount: fields.wordCount,
+    charCount: fields.charCount,
+    sentenceCount: fields.sentenceCount,
   });
 }
 
