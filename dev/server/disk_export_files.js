@@ -43,8 +43,7 @@ function createDiskExportFiles(exportDirectory) {
     writeFile,
 
     async createPdf({html, fileName, page}) {
-      const pdfFileName = `${fileName.replace(/\.pdf$/i, '')}.pdf`;
-      return writeFile(pdfFileName, await renderPdf(html, page));
+      return writeFile(fileName, await renderPdf(html, page));
     },
 
     async purgeFiles() {

@@ -16,8 +16,8 @@ const PDF_TIMEOUT_MS = 310 * 1000;
 const runPdfJob = pLimit(1);
 let exportCount = 0;
 
-// A directory for each export keeps its name, and leaves alone an earlier file
-// that another app is still reading.
+// A directory for each export preserves `fileName`, and never overwrites an earlier
+// file that another app is still reading.
 async function createExportPath(fileName) {
   exportCount += 1;
   const directory = `${EXPORT_DIRECTORY}/${Date.now()}-${exportCount}`;
@@ -31,7 +31,7 @@ async function writeFile(fileName, bytes) {
   return filePath;
 }
 
-// The library chooses the name: Android would reject a short one and add digits
+// html-to-pdf gets no fileName: on Android it rejects a short one and adds digits
 // to any other.
 async function createPdf({html, fileName, page}) {
   const options = {
@@ -51,9 +51,7 @@ async function createPdf({html, fileName, page}) {
       message: `generatePDF timed out: timeoutMs=${PDF_TIMEOUT_MS}`,
     }),
   );
-  const filePath = await createExportPath(
-    fileName.endsWith('.pdf') ? fileName : `${fileName}.pdf`,
-  );
+  const filePath = await createExportPath(fileName);
   await FileSystem.mv(pdf.filePath, filePath);
   return filePath;
 }

@@ -14,7 +14,7 @@ function getDatabaseDirectory() {
     : Dirs.DocumentDir;
 }
 
-// The library takes an empty array for a list of parameter lists, and then skips
+// nitro-sqlite treats an empty array as a list of parameter lists, and then skips
 // the statement.
 function createBatchCommand({sql, parameters}) {
   return parameters?.length ? {query: sql, params: parameters} : {query: sql};
@@ -22,7 +22,7 @@ function createBatchCommand({sql, parameters}) {
 
 function createConnection(fileName, onClose) {
   const database = open({name: fileName});
-  // The library's close throws while a statement is queued.
+  // nitro-sqlite's close throws while a statement is queued.
   const runInOrder = pLimit(1);
 
   return {
@@ -49,16 +49,16 @@ function createConnection(fileName, onClose) {
 
 async function setDatabaseAside(fileName) {
   const filePath = `${getDatabaseDirectory()}/${fileName}`;
-  const asidePath = `${filePath}.damaged-${Date.now()}`;
+  const damagedPath = `${filePath}.damaged-${Date.now()}`;
   for (const suffix of DATABASE_FILE_SUFFIXES) {
     if (await FileSystem.exists(filePath + suffix)) {
-      await FileSystem.mv(filePath + suffix, asidePath + suffix);
+      await FileSystem.mv(filePath + suffix, damagedPath + suffix);
     }
   }
 }
 
 export function createSqlite() {
-  // The library refuses a second connection. Android mounts the app again in the
+  // nitro-sqlite refuses a second connection. Android mounts the app again in the
   // same JavaScript runtime when it recreates the activity.
   const connectionsByFileName = new Map();
 

@@ -7,7 +7,7 @@ function showToast(message) {
   const duration =
     message.length > MAX_SHORT_MESSAGE_LENGTH ? Toast.LONG : Toast.SHORT;
   Toast.show(message, duration);
-  // TalkBack reads a system toast; VoiceOver does not read the library's view.
+  // TalkBack reads a system toast; VoiceOver does not read simple-toast's view.
   if (Platform.OS === 'ios') {
     AccessibilityInfo.announceForAccessibility(message);
   }

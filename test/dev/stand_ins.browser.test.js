@@ -236,7 +236,7 @@ it('downloads a shared PDF under its name', async () => {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     runInPage(`const {createPdf, shareFile} = services.exportFiles;
-      const filePath = await createPdf({html: '<p>Fog</p>', fileName: 'C# 100%', page: ${JSON.stringify(
+      const filePath = await createPdf({html: '<p>Fog</p>', fileName: 'C# 100%.pdf', page: ${JSON.stringify(
         A5_PAGE,
       )}});
       await shareFile({filePath, mimeType: 'application/pdf'});`),

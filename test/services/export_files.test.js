@@ -19,7 +19,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-it('shares a file under its own name, though the user cancels', async () => {
+it('shares a file under its own name', async () => {
   const bytes = Uint8Array.of(0, 255);
   const filePath = await exportFiles.writeFile('C# 100%?.rtf', bytes);
 
@@ -30,6 +30,14 @@ it('shares a file under its own name, though the user cancels', async () => {
   ]);
 });
 
+it('resolves when the user dismisses the share sheet', async () => {
+  const filePath = await exportFiles.writeFile('Plan.rtf', Uint8Array.of(1));
+
+  await expect(
+    exportFiles.shareFile({filePath, mimeType: 'text/rtf'}),
+  ).resolves.toBeUndefined();
+});
+
 it('keeps an earlier export of the same name', async () => {
   await exportFiles.writeFile('Plan.rtf', Uint8Array.of(1));
   await exportFiles.writeFile('Plan.rtf', Uint8Array.of(2));
@@ -37,11 +45,11 @@ it('keeps an earlier export of the same name', async () => {
   expect(phone.appFiles.listFilePaths()).toHaveLength(2);
 });
 
-it.each(['A', 'A.pdf'])('names the PDF of %s A.pdf', async fileName => {
-  expect(await createPdf(fileName)).toMatch(/\/A\.pdf$/);
+it('gives a PDF its fileName, also a short one', async () => {
+  expect(await createPdf('A.pdf')).toMatch(/\/A\.pdf$/);
 });
 
-it('asks for whole points, the margins and a white page', async () => {
+it('requests integer dimensions, the margins and a white page', async () => {
   await createPdf('Plan.pdf');
 
   expect(phone.pdfJobs).toMatchObject([

@@ -32,20 +32,20 @@ beforeEach(() => {
 
 describe('showDialog', () => {
   it('returns the id of the pressed button', async () => {
-    const answer = showDialog();
+    const result = showDialog();
     const {buttons} = await waitForAlert(0);
 
     buttons.find(button => button.text === 'Delete').onPress();
 
-    expect(await answer).toBe('delete');
+    expect(await result).toBe('delete');
   });
 
   it('returns null on dismissal', async () => {
-    const answer = showDialog();
+    const result = showDialog();
 
     (await waitForAlert(0)).options.onDismiss();
 
-    expect(await answer).toBeNull();
+    expect(await result).toBeNull();
   });
 
   it("never makes Cancel Android's positive button", async () => {
@@ -89,7 +89,7 @@ it('stores a flag', async () => {
   expect(await services.flagStorage.getItem('sortOrder')).toBe('name');
 });
 
-it('hands a URL to the system', async () => {
+it('passes a URL to the system', async () => {
   await services.systemLinks.openUrl('mailto:writer@example.com');
 
   expect(Linking.openURL).toHaveBeenCalledWith('mailto:writer@example.com');

@@ -21,7 +21,7 @@ export function requireValidName(name) {
       candidate < ' ' || `${FORBIDDEN_NAME_CHARACTERS}:`.includes(candidate),
   );
   if (character) {
-    throw new Error(`Storage refuses character=${character} in name=${name}`);
+    throw new Error(`Invalid name: name=${name} character=${character}`);
   }
 }
 

@@ -1,6 +1,6 @@
 // The Storage Access Framework has no atomic replace. Each write goes through a
 // temporary file, and has a recovery that is correct after any of its steps.
-import {WriteConflict} from '../../files/errors';
+import {FileExists, WriteConflict} from '../../files/errors';
 import {getContentHash} from '../../files/text_encoding';
 import {areBytesEqual} from '../../utils/bytes';
 import {getFileName, getParentPath} from '../../utils/paths';
@@ -23,7 +23,7 @@ export function recoverCreate(tree, {id, paths: [path]}) {
   return tree.removeItem(getTemporaryPath(path, id));
 }
 
-function createConflict(path) {
+function createWriteConflict(path) {
   return new WriteConflict(`replaceFile refused: path=${path} has changed`);
 }
 
@@ -36,24 +36,24 @@ async function swapFiles(tree, {id, path, bytes, previousBytes}) {
   await tree.renameItem(path, getFileName(backupPath));
   const backup = await tree.readFile(backupPath);
   if (!areBytesEqual(backup.bytes, previousBytes)) {
-    throw createConflict(path);
+    throw createWriteConflict(path);
   }
 
   try {
     await tree.renameItem(temporaryPath, getFileName(path));
   } catch (error) {
-    throw error.name === 'FileExists' ? createConflict(path) : error;
+    throw error instanceof FileExists ? createWriteConflict(path) : error;
   }
   const target = await tree.readFile(path);
   await tree.removeItem(backupPath);
   if (!areBytesEqual(target.bytes, bytes)) {
-    throw createConflict(path);
+    throw createWriteConflict(path);
   }
   return {modifiedAt: target.modifiedAt};
 }
 
 export async function replaceFile({tree, journal}, path, bytes, previousFile) {
-  // The provider could not give such a name back to the file.
+  // The provider would alter an invalid name in the final rename.
   requireValidName(getFileName(path));
   await tree.requireItem(path);
   const record = {

@@ -57,7 +57,7 @@ export async function recoverMove(tree, {id, paths: [fromPath, toPath]}) {
   await tree.removeItem(temporaryPath);
 }
 
-// The provider takes a name that differs only in case for an occupied one.
+// The provider treats a name that differs only in case as an existing name.
 async function changeNameCase(tree, {id, fromPath, toPath}) {
   const backupPath = getBackupPath(fromPath, id);
   await tree.renameItem(fromPath, getFileName(backupPath));
@@ -86,7 +86,7 @@ export async function moveItem({tree, journal}, fromPath, toPath) {
   if (getParentPath(fromPath) === getParentPath(toPath)) {
     return tree.renameItem(fromPath, getFileName(toPath));
   }
-  // A rollback must be able to give the source its name back.
+  // A rollback must be able to restore the source's name.
   requireValidName(getFileName(fromPath));
   await tree.requireItem(getParentPath(toPath));
   return journal.runRecorded({kind: 'move', paths}, id =>

@@ -46,7 +46,7 @@ async function deleteItem({tree}, path) {
 }
 
 // `safX` is react-native-saf-x and `journalStorage` is AsyncStorage.
-// `releaseGrants(uris)` gives up persisted directory permissions.
+// `releaseGrants(uris)` releases persisted directory permissions.
 export function createAndroidLibraryFiles({
   safX,
   journalStorage,

@@ -21,11 +21,16 @@ export function createOperationScheduler() {
     return [...writes].filter(write => isOverlapping(write, operation));
   }
 
-  function runAfter(blockers, group, operation, performOperation) {
+  function scheduleOperation(
+    blockers,
+    activeOperations,
+    operation,
+    performOperation,
+  ) {
     operation.result = Promise.allSettled(blockers.map(({result}) => result))
       .then(performOperation)
-      .finally(() => group.delete(operation));
-    group.add(operation);
+      .finally(() => activeOperations.delete(operation));
+    activeOperations.add(operation);
     return operation.result;
   }
 
@@ -38,18 +43,18 @@ export function createOperationScheduler() {
       ...writes,
       ...[...listings].filter(listing => isOverlapping(write, listing)),
     ];
-    return runAfter(blockers, writes, write, performWrite);
+    return scheduleOperation(blockers, writes, write, performWrite);
   }
 
   function runListing(path, performListing) {
     const listing = {path};
     const blockers = findOverlappingWrites(listing);
-    return runAfter(blockers, listings, listing, performListing);
+    return scheduleOperation(blockers, listings, listing, performListing);
   }
 
   async function runRead(path, performRead) {
     const read = {path, isStale: false};
-    const result = runAfter(
+    const result = scheduleOperation(
       findOverlappingWrites(read),
       reads,
       read,

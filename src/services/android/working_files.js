@@ -7,9 +7,9 @@ import {
 } from '../../utils/paths';
 
 export function createOperationId() {
-  return `deckle-${Date.now().toString(36)}${Math.random()
-    .toString(36)
-    .slice(2, 8)}`;
+  const timestamp = Date.now().toString(36);
+  const randomSuffix = Math.random().toString(36).slice(2, 8);
+  return `deckle-${timestamp}${randomSuffix}`;
 }
 
 export function getTemporaryPath(path, id) {
