@@ -15,7 +15,7 @@ const BUILD_OUTPUT_PATTERN = /^(build|Pods|DerivedData|xcuserdata|\..*)$/;
 
 const failures = [];
 
-function requireCondition(isMet, message) {
+function checkCondition(isMet, message) {
   if (!isMet) {
     failures.push(message);
   }
@@ -55,7 +55,7 @@ function checkAutolinking() {
       android: fs.existsSync(`${directory}/android/build.gradle`),
     };
     for (const platform of ['ios', 'android']) {
-      requireCondition(
+      checkCondition(
         name === 'react-native' ||
           !hasNativeCode[platform] ||
           linkedPackages[name]?.platforms[platform],
@@ -90,13 +90,13 @@ function checkXcodeProject() {
   for (const [phase, expectedPaths] of Object.entries(expectedPathsByPhase)) {
     const phasePaths = listPhasePaths(phase);
     for (const filePath of expectedPaths) {
-      requireCondition(
+      checkCondition(
         phasePaths.includes(filePath),
         `Not in ${phase}: path=${filePath}`,
       );
     }
     for (const filePath of phasePaths) {
-      requireCondition(fs.existsSync(filePath), `Missing: path=${filePath}`);
+      checkCondition(fs.existsSync(filePath), `Missing: path=${filePath}`);
     }
   }
 }
@@ -104,7 +104,7 @@ function checkXcodeProject() {
 function checkInfoPlist() {
   const info = plist.parse(readText('ios/Deckle/Info.plist'));
   for (const fontPath of listFiles('assets/fonts', /\.ttf$/)) {
-    requireCondition(
+    checkCondition(
       info.UIAppFonts.includes(path.basename(fontPath)),
       `Not in UIAppFonts: path=${fontPath}`,
     );
@@ -114,26 +114,27 @@ function checkInfoPlist() {
     'RNNitroSQLite_DatabaseLocation',
     'UIApplicationSceneManifest',
   ]) {
-    requireCondition(info[key], `Not in Info.plist: key=${key}`);
+    checkCondition(info[key], `Not in Info.plist: key=${key}`);
   }
 }
 
-function checkFileSyntax() {
-  const xmlPattern = /\.(xml|plist|xcprivacy|storyboard|xcscheme)$/;
-  for (const filePath of [
-    ...listFiles('ios', /./),
-    ...listFiles('android', /./),
-  ]) {
+function listProjectFiles(pattern) {
+  return ['ios', 'android'].flatMap(directory => listFiles(directory, pattern));
+}
+
+function checkSyntax(pattern, parseFile) {
+  for (const filePath of listProjectFiles(pattern)) {
     try {
-      if (xmlPattern.test(filePath)) {
-        parseXml(filePath);
-      } else if (filePath.endsWith('.json')) {
-        JSON.parse(readText(filePath));
-      }
+      parseFile(filePath);
     } catch (error) {
       failures.push(`Malformed: path=${filePath} cause=${error.message}`);
     }
-    requireCondition(
+  }
+}
+
+function checkTemplateNames() {
+  for (const filePath of listProjectFiles(/./)) {
+    checkCondition(
       !TEMPLATE_NAME_PATTERN.test(readText(filePath)),
       `Has a name from the template: path=${filePath}`,
     );
@@ -148,7 +149,7 @@ function checkReleasePermissions() {
     .filter(element => element.getAttribute('tools:node') === 'remove')
     .map(element => element.getAttribute('android:name'));
   for (const permission of NETWORK_PERMISSIONS) {
-    requireCondition(
+    checkCondition(
       removedNames.includes(`android.permission.${permission}`),
       `Not removed from the release manifest: permission=${permission}`,
     );
@@ -163,42 +164,22 @@ function checkBuildSettings() {
     ['android/gradle.properties', 'edgeToEdgeEnabled=true'],
     ['android/app/build.gradle', `applicationId "${APPLICATION_ID}"`],
   ]) {
-    requireCondition(
+    checkCondition(
       readText(filePath).includes(setting),
       `Missing setting: path=${filePath} setting=${setting}`,
     );
   }
 }
 
-// The fake is what the tests run, so it must offer the module's methods.
-function checkIosModuleFake() {
-  const fakeSource = readText('test/fakes/native/library_directory.js');
-  const moduleSource = readText('ios/Deckle/LibraryDirectory.m');
-  const nativeMethods = [
-    ...moduleSource.matchAll(/RCT_EXPORT_METHOD\((\w+)([^{]*)/g),
-  ]
-    .map(([, name, signature]) => `${name}/${signature.split(':').length - 3}`)
-    .sort();
-  const fakeMethods = [...fakeSource.matchAll(/async (\w+)\((.*)\)/g)]
-    .map(
-      ([, name, parameters]) =>
-        `${name}/${parameters.match(/\w+/g)?.length ?? 0}`,
-    )
-    .sort();
-  requireCondition(
-    nativeMethods.join() === fakeMethods.join(),
-    `Methods differ: native=${nativeMethods} fake=${fakeMethods}`,
-  );
-}
-
 process.chdir(path.join(__dirname, '..'));
 checkAutolinking();
 checkXcodeProject();
 checkInfoPlist();
-checkFileSyntax();
+checkSyntax(/\.(xml|plist|xcprivacy|storyboard|xcscheme)$/, parseXml);
+checkSyntax(/\.json$/, filePath => JSON.parse(readText(filePath)));
+checkTemplateNames();
 checkReleasePermissions();
 checkBuildSettings();
-checkIosModuleFake();
 
 if (failures.length > 0) {
   console.error(failures.join('\n'));

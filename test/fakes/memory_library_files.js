@@ -9,7 +9,7 @@ import {areBytesEqual} from '../../src/utils/bytes';
 import {getParentPath} from '../../src/utils/paths';
 import {createMemoryFileTree} from './memory_file_tree';
 
-// `initialFiles` maps paths to strings or bytes. The library starts out open.
+// `initialFiles` maps paths to strings or bytes. The library is initially open.
 export function createMemoryLibraryFiles(initialFiles = {}) {
   const tree = createMemoryFileTree(initialFiles);
   const listeners = new Set();
@@ -125,6 +125,9 @@ export function createMemoryLibraryFiles(initialFiles = {}) {
 
     async deleteItem(path) {
       await startCall('deleteItem', path);
+      if (path === '') {
+        throw new Error('deleteItem refused: path is the library root');
+      }
       requireItem(path);
       tree.removeItem(path);
     },

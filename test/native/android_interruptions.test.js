@@ -7,6 +7,7 @@ const INITIAL_FILES = {
   'Archive/Day.md': 'day',
 };
 const {'Plan.md': planText, ...OTHER_FILES} = INITIAL_FILES;
+const CONFLICT_COPY_PATTERN = /^Plan \(conflicted copy [\d-]{10} \d{6}\)\.md$/;
 
 function encodeText(text) {
   return new Uint8Array(Buffer.from(text));
@@ -56,7 +57,7 @@ function getTextsByPath({files}) {
 
 // Resolves to 'crashed', 'completed' or the name of the error; or to null if the
 // operation has no step `stepIndex`.
-function runInterrupted(device, stepIndex, performStep, startOperation) {
+function runInterrupted(device, stepIndex, interruptStep, startOperation) {
   return new Promise(resolve => {
     let stepCount = 0;
     const finishRun = outcome => {
@@ -64,7 +65,7 @@ function runInterrupted(device, stepIndex, performStep, startOperation) {
       resolve(stepCount > stepIndex ? outcome : null);
     };
     device.setInterceptor(() => {
-      if (stepCount++ === stepIndex && performStep(device) === 'crashed') {
+      if (stepCount++ === stepIndex && interruptStep(device) === 'crashed') {
         finishRun('crashed');
       }
     });
@@ -76,12 +77,12 @@ function runInterrupted(device, stepIndex, performStep, startOperation) {
 }
 
 // Runs the write once for each of its native steps, on a new device each time.
-async function interruptEachStep(performWrite, performStep) {
+async function interruptEachStep(performWrite, interruptStep) {
   const runs = [];
   for (let stepIndex = 0; ; stepIndex++) {
     const device = createAndroidDevice(INITIAL_FILES);
     const libraryFiles = await device.openLibraryFiles();
-    const outcome = await runInterrupted(device, stepIndex, performStep, () =>
+    const outcome = await runInterrupted(device, stepIndex, interruptStep, () =>
       performWrite(libraryFiles),
     );
     if (outcome === null) {
@@ -102,24 +103,24 @@ function throwIoError() {
 }
 
 describe.each(WRITES)('%s', (description, performWrite, expectedFiles) => {
-  function expectAllOrNothing(device) {
+  function expectAtomicResult(device) {
     expect([INITIAL_FILES, expectedFiles]).toContainEqual(
       getTextsByPath(device),
     );
   }
 
-  it('is whole or undone after a crash at any step', async () => {
+  it('is complete or rolled back after a crash at any step', async () => {
     for (const {device} of await interruptEachStep(
       performWrite,
       crashProcess,
     )) {
       await device.openLibraryFiles();
 
-      expectAllOrNothing(device);
+      expectAtomicResult(device);
     }
   });
 
-  it('is whole or undone after further crashes during recovery', async () => {
+  it('is complete or rolled back after further crashes during recovery', async () => {
     for (const {device} of await interruptEachStep(
       performWrite,
       crashProcess,
@@ -136,27 +137,27 @@ describe.each(WRITES)('%s', (description, performWrite, expectedFiles) => {
         stepIndex += 1;
       }
 
-      expectAllOrNothing(device);
+      expectAtomicResult(device);
     }
   });
 
-  it('is whole or undone after a failure at any step', async () => {
+  it('is complete or rolled back after a failure at any step', async () => {
     for (const {device} of await interruptEachStep(
       performWrite,
       throwIoError,
     )) {
-      expectAllOrNothing(device);
+      expectAtomicResult(device);
     }
   });
 
-  it('is whole or undone when a lost permission returns', async () => {
+  it('is complete or rolled back when a revoked permission is granted again', async () => {
     const revokeGrant = device => (device.state.grantedUris = []);
     for (const run of await interruptEachStep(performWrite, revokeGrant)) {
       run.device.state.grantedUris = [run.device.library.rootUri];
 
       await run.libraryFiles.listDirectory('');
 
-      expectAllOrNothing(run.device);
+      expectAtomicResult(run.device);
     }
   });
 });
@@ -226,12 +227,10 @@ describe('a sync tool', () => {
 
       const textsByPath = getTextsByPath(device);
       expect(textsByPath['Plan.md']).toBe('synced');
-      for (const path of Object.keys(textsByPath)) {
-        expect(
-          path in INITIAL_FILES ||
-            /^Plan \(conflicted copy [\d-]{10} \d{6}\)\.md$/.test(path),
-        ).toBe(true);
-      }
+      const unexpectedPaths = Object.keys(textsByPath).filter(
+        path => !(path in INITIAL_FILES) && !CONFLICT_COPY_PATTERN.test(path),
+      );
+      expect(unexpectedPaths).toEqual([]);
     }
   });
 

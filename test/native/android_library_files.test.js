@@ -9,12 +9,12 @@ async function readText(path) {
   return Buffer.from((await libraryFiles.readFile(path)).bytes).toString();
 }
 
-// Holds the first step that `isHeld` accepts. Resolves, once that step is
+// Blocks the first step that `isMatch` accepts. Resolves, once that step is
 // reached, to the function that releases it.
-function holdStep(isHeld) {
+function blockStep(isMatch) {
   return new Promise(resolveReached => {
     device.setInterceptor(call => {
-      if (isHeld(call)) {
+      if (isMatch(call)) {
         device.setInterceptor(null);
         return new Promise(resolveReached);
       }
@@ -32,10 +32,10 @@ beforeEach(async () => {
   device.calls.length = 0;
 });
 
-it('keeps a read and a listing out of a write in progress', async () => {
-  const heldStep = holdStep(isTargetRenamed);
+it('delays a read and a listing until an overlapping write ends', async () => {
+  const blockedStep = blockStep(isTargetRenamed);
   const write = libraryFiles.replaceFile('Plan.md', NEW_BYTES, OLD_FILE);
-  const releaseStep = await heldStep;
+  const releaseStep = await blockedStep;
 
   const text = readText('Plan.md');
   const listing = libraryFiles.listDirectory('');
@@ -47,13 +47,13 @@ it('keeps a read and a listing out of a write in progress', async () => {
   expect(await listing).toMatchObject([{name: 'Novel'}, {name: 'Plan.md'}]);
 });
 
-it('repeats a read that a write overtook', async () => {
-  const heldRead = holdStep(({method}) => method === 'readFile');
+it('repeats a read that a write overlapped', async () => {
+  const blockedRead = blockStep(({method}) => method === 'readFile');
   const text = readText('Plan.md');
-  const releaseRead = await heldRead;
-  const heldWrite = holdStep(isTargetRenamed);
+  const releaseRead = await blockedRead;
+  const blockedWrite = blockStep(isTargetRenamed);
   libraryFiles.replaceFile('Plan.md', NEW_BYTES, OLD_FILE);
-  const releaseWrite = await heldWrite;
+  const releaseWrite = await blockedWrite;
 
   releaseRead();
   await readText('Novel/One.md');
@@ -62,10 +62,10 @@ it('repeats a read that a write overtook', async () => {
   expect(await text).toBe('new');
 });
 
-it('reads, lists, saves and renames while one read hangs', async () => {
-  const heldStep = holdStep(({method}) => method === 'readFile');
+it('reads, lists, saves and renames while one read is blocked', async () => {
+  const blockedStep = blockStep(({method}) => method === 'readFile');
   libraryFiles.readFile('Novel/One.md');
-  await heldStep;
+  await blockedStep;
 
   await libraryFiles.replaceFile('Plan.md', NEW_BYTES, OLD_FILE);
   await libraryFiles.moveItem('Novel', 'Book');
@@ -86,7 +86,7 @@ it('never returns part of a file', async () => {
   await expect(readText('Plan.md')).rejects.toThrow('listed size');
 });
 
-it('undoes a move whose source listed as empty by mistake', async () => {
+it('rolls back a move whose source was wrongly listed as empty', async () => {
   device.files.setDirectory('Archive');
   device.state.emptyListingCount = 1;
 
@@ -118,7 +118,7 @@ it.each([...'"*<>?\\|:'])('refuses a new name with %s', async character => {
   ).rejects.toThrow(`character=${character}`);
 });
 
-it('leaves alone a file whose name the provider would alter', async () => {
+it('does not replace a file whose name the provider would alter', async () => {
   device.files.setFile('Why?.md', 'old');
 
   await expect(

@@ -66,7 +66,7 @@ describe('an iCloud placeholder', () => {
     ]);
   });
 
-  it('keeps its name from a new file', async () => {
+  it('prevents the creation of a file with its name', async () => {
     await expect(
       libraryFiles.createFile('Plan.md', new Uint8Array()),
     ).rejects.toMatchObject({name: 'FileExists'});

@@ -13,7 +13,7 @@ function encodeText(text) {
   return new Uint8Array(Buffer.from(text));
 }
 
-function expectFailure(result, name) {
+function expectRejection(result, name) {
   return expect(result).rejects.toMatchObject({name});
 }
 
@@ -21,14 +21,14 @@ describe.each(STORAGES)('LibraryFiles on %s', (storageName, createStorage) => {
   let libraryFiles, library, files, removeRoot;
   const bytes = encodeText('hi');
   const callsOnMissingPath = {
-    listDirectory: () => libraryFiles.listDirectory('Gone'),
-    readFile: () => libraryFiles.readFile('Gone.md'),
-    createFile: () => libraryFiles.createFile('Gone/New.md', bytes),
-    replaceFile: () => libraryFiles.replaceFile('Gone.md', bytes, {bytes}),
-    createDirectory: () => libraryFiles.createDirectory('Gone/New'),
-    'moveItem from': () => libraryFiles.moveItem('Gone.md', 'New.md'),
-    'moveItem to': () => libraryFiles.moveItem('Plan.md', 'Gone/Plan.md'),
-    deleteItem: () => libraryFiles.deleteItem('Gone.md'),
+    listDirectory: () => libraryFiles.listDirectory('Missing'),
+    readFile: () => libraryFiles.readFile('Missing.md'),
+    createFile: () => libraryFiles.createFile('Missing/New.md', bytes),
+    replaceFile: () => libraryFiles.replaceFile('Missing.md', bytes, {bytes}),
+    createDirectory: () => libraryFiles.createDirectory('Missing/New'),
+    'moveItem from': () => libraryFiles.moveItem('Missing.md', 'New.md'),
+    'moveItem to': () => libraryFiles.moveItem('Plan.md', 'Missing/Plan.md'),
+    deleteItem: () => libraryFiles.deleteItem('Missing.md'),
   };
 
   async function listNames(path) {
@@ -131,7 +131,7 @@ describe.each(STORAGES)('LibraryFiles on %s', (storageName, createStorage) => {
     const previousFile = await libraryFiles.readFile('Plan.md');
     files.setFile('Plan.md', 'LONG SENTENCE', previousFile);
 
-    await expectFailure(
+    await expectRejection(
       libraryFiles.replaceFile('Plan.md', bytes, previousFile),
       'WriteConflict',
     );
@@ -139,7 +139,7 @@ describe.each(STORAGES)('LibraryFiles on %s', (storageName, createStorage) => {
     expect(files.listFilePaths()).toEqual(INITIAL_PATHS);
   });
 
-  it('lets only one of two concurrent replacements through', async () => {
+  it('accepts only the first of two concurrent replacements', async () => {
     const previousFile = await libraryFiles.readFile('Plan.md');
 
     const results = await Promise.allSettled([
@@ -160,7 +160,7 @@ describe.each(STORAGES)('LibraryFiles on %s', (storageName, createStorage) => {
     ['moveItem', '.hidden', 'Plan.md'],
     ['moveItem', 'Journal', 'Novel'],
   ])('%s of %s never overwrites', async (method, ...parameters) => {
-    await expectFailure(libraryFiles[method](...parameters), 'FileExists');
+    await expectRejection(libraryFiles[method](...parameters), 'FileExists');
 
     expect(files.getFileText('Plan.md')).toBe('long sentence');
     expect(files.listFilePaths()).toEqual(INITIAL_PATHS);
@@ -202,32 +202,38 @@ describe.each(STORAGES)('LibraryFiles on %s', (storageName, createStorage) => {
     expect(await listNames('')).toEqual(expectedNames);
   });
 
+  it('refuses to delete the root', async () => {
+    await expect(libraryFiles.deleteItem('')).rejects.toThrow('library');
+
+    expect(files.listFilePaths()).toEqual(INITIAL_PATHS);
+  });
+
   describe.each(Object.entries(callsOnMissingPath))(
     '%s',
     (name, callMethod) => {
       it('throws FileNotFound for a missing path', async () => {
-        await expectFailure(callMethod(), 'FileNotFound');
+        await expectRejection(callMethod(), 'FileNotFound');
 
         expect(files.listFilePaths()).toEqual(INITIAL_PATHS);
       });
 
-      it('throws FolderAccess when the root is gone', async () => {
+      it('throws FolderAccess when the root is missing', async () => {
         removeRoot();
 
-        await expectFailure(callMethod(), 'FolderAccess');
+        await expectRejection(callMethod(), 'FolderAccess');
       });
 
       it('throws FolderAccess after closeLibrary', async () => {
         await libraryFiles.closeLibrary();
 
-        await expectFailure(callMethod(), 'FolderAccess');
+        await expectRejection(callMethod(), 'FolderAccess');
       });
     },
   );
 
-  it('refuses to open a root that is gone', async () => {
+  it('refuses to open a root that is missing', async () => {
     removeRoot();
 
-    await expectFailure(libraryFiles.openLibrary(library), 'FolderAccess');
+    await expectRejection(libraryFiles.openLibrary(library), 'FolderAccess');
   });
 });

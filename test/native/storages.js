@@ -53,9 +53,10 @@ function createDiskStorage() {
   const rootUri = fs.mkdtempSync(nodePath.join(os.tmpdir(), 'deckle-'));
   const resolvePath = path => nodePath.join(rootUri, path);
   const files = {
-    setFile(path, content) {
+    setFile(path, content, {modifiedAt = Date.now()} = {}) {
       fs.mkdirSync(nodePath.dirname(resolvePath(path)), {recursive: true});
       fs.writeFileSync(resolvePath(path), content);
+      fs.utimesSync(resolvePath(path), new Date(), new Date(modifiedAt));
     },
     getFileText: path => fs.readFileSync(resolvePath(path), 'utf8'),
     listFilePaths: () =>

@@ -43,16 +43,16 @@ export async function openTestCatalog(files) {
     });
   }
 
-  // Holds the next call of `method` on `path` back until `releaseCall` is called.
-  // The call answers with what the library held when it was made.
+  // Blocks the next call of `method` on `path` until `releaseCall` is called. The
+  // call resolves to the library's state at the time of the call.
   function holdNextCall(method, path) {
     const callMethod = libraryFiles[method];
-    return new Promise(resolveHeld => {
+    return new Promise(resolveBlocked => {
       libraryFiles[method] = async (calledPath, options) => {
         const result = await callMethod(calledPath, options);
         if (calledPath === path) {
           libraryFiles[method] = callMethod;
-          await new Promise(releaseCall => resolveHeld({releaseCall}));
+          await new Promise(releaseCall => resolveBlocked({releaseCall}));
         }
         return result;
       };

@@ -13,7 +13,7 @@ function injectDatabaseFailures({sqlite}) {
   sqlite.openConnection = async fileName => {
     const connection = await openConnection(fileName);
     const {processId} = state;
-    const guardMethod = method => async (statements, parameters) => {
+    const wrapMethod = method => async (statements, parameters) => {
       if (processId !== state.processId) {
         return waitForever();
       }
@@ -25,8 +25,8 @@ function injectDatabaseFailures({sqlite}) {
     state.connection = connection;
     return {
       ...connection,
-      execute: guardMethod('execute'),
-      executeBatch: guardMethod('executeBatch'),
+      execute: wrapMethod('execute'),
+      executeBatch: wrapMethod('executeBatch'),
     };
   };
   return state;
@@ -58,6 +58,11 @@ export async function renderWithSheet({
       methods.includes(method) ? handleCall() : undefined,
     );
 
+  // Nothing that the running app does from now on reaches the database.
+  function disconnectDatabase() {
+    databaseState.processId++;
+  }
+
   return {
     ...app,
     queryDatabase,
@@ -84,13 +89,10 @@ export async function renderWithSheet({
       databaseState.isFull = isFull;
     },
 
-    // Nothing that the running app does from now on reaches the database.
-    disconnectDatabase() {
-      databaseState.processId++;
-    },
+    disconnectDatabase,
 
     async killAndRelaunchApp() {
-      databaseState.processId++;
+      disconnectDatabase();
       jest.clearAllTimers();
       await app.relaunchApp();
     },

@@ -127,7 +127,5 @@ async function openPreview({
 module.exports = {
   PHONE_VIEWPORT,
   TABLET_VIEWPORT,
-  chooseDirectory,
   openPreview,
-  writeFiles,
 };

@@ -33,7 +33,7 @@ function createPhone(initialFiles, views) {
       tree: appFiles,
       directoryPath: isIos ? 'app/Library/Application Support' : 'app/files',
     }),
-    // What each picker answers next; null cancels.
+    // The next response of each picker; null cancels.
     directoryResponse: {
       uri: device.library.rootUri,
       bookmark: device.library.bookmark,
@@ -60,7 +60,7 @@ function createViewMock(name) {
   };
 }
 
-async function answerPicker(response) {
+async function resolvePickerResponse(response) {
   if (response === null) {
     throw createNativeError(CANCEL_CODE, 'user canceled the document picker');
   }
@@ -81,8 +81,11 @@ function createModuleMocks() {
     '@react-native-documents/picker': {
       errorCodes: {OPERATION_CANCELED: CANCEL_CODE},
       types: {images: Platform.OS === 'ios' ? 'public.image' : 'image/*'},
-      pickDirectory: () => answerPicker(currentPhone.directoryResponse),
-      pick: async () => [await answerPicker(currentPhone.fileResponse)],
+      pickDirectory: () =>
+        resolvePickerResponse(currentPhone.directoryResponse),
+      pick: async () => [
+        await resolvePickerResponse(currentPhone.fileResponse),
+      ],
       releaseLongTermAccess: uris => currentPhone.releaseGrants(uris),
       releaseSecureAccess: async () => null,
     },

@@ -71,10 +71,9 @@ export function createFakeSafX({tree, runStep}) {
       return traversePath(path, {createsDirectories});
     }
     const isAddressable = path === '' || !state.hasOpaqueIds;
-    if (isGranted() && state.isRootPresent && isAddressable) {
-      if (tree.getItem(path)) {
-        return path;
-      }
+    const isAccessible = isGranted() && state.isRootPresent && isAddressable;
+    if (isAccessible && tree.getItem(path)) {
+      return path;
     }
     throw createNativeError('ENOENT', `file does not exist at: ${uri}`);
   }
