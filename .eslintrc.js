@@ -45,7 +45,15 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   env: {es2021: true},
-  ignorePatterns: ['/generated/', '/coverage/', '/.preview/', '!.*.js'],
+  ignorePatterns: [
+    '/android/',
+    '/ios/',
+    '/vendor/',
+    '/generated/',
+    '/coverage/',
+    '/.preview/',
+    '!.*.js',
+  ],
   settings: {'import/ignore': ['node_modules']},
   rules: {
     curly: 'error',
