@@ -30,9 +30,8 @@ async function replaceText(session, text, reason) {
 
 // Loads or saves the sheet, and rejects unless its file is then current.
 export async function requireCurrentFile(session) {
-  await session.saveText();
-  const {error, fileStatus, path} = session;
-  if (fileStatus !== 'current') {
+  if (!(await session.saveText())) {
+    const {error, fileStatus, path} = session;
     throw (
       error ??
       new Error(`File is not current: path=${path} fileStatus=${fileStatus}`)

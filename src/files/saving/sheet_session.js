@@ -115,21 +115,35 @@ export class SheetSession {
     }
   }
 
-  // Records the text before it joins the queue, where a slow read may hold it up.
+  // Records the text before it joins the queue, where a slow read may delay it.
+  // Resolves to the result of synchronizeFile.
   async saveText() {
     if (this.buffer?.hasRevisionGap()) {
       await this.buffer.closeRevisionGap().catch(this.onError);
     }
     this.autosave.cancelCall();
-    await Promise.all([this.recordText(), this.synchronizeFile()]);
+    const [, isCurrent] = await Promise.all([
+      this.recordText(),
+      this.synchronizeFile(),
+    ]);
+    return isCurrent;
   }
 
-  // Never rejects: the outcome is in fileStatus.
+  // Never rejects, and resolves to whether the file has received the text.
+  // fileStatus alone cannot tell: a WriteConflict and closing leave it unchanged.
   synchronizeFile() {
     this.queuedSynchronization ??= this.enqueueTask(async () => {
       this.queuedSynchronization = null;
-      if (!this.isClosed) {
-        await this.reconcileFile().catch(error => this.reportFailure(error));
+      if (this.isClosed) {
+        return false;
+      }
+      try {
+        await this.reconcileFile();
+        return this.fileStatus === 'current' && !this.isClosed;
+      } catch (error) {
+        this.reportFailure(error);
+        return false;
+      } finally {
         await this.recordText();
       }
     });
