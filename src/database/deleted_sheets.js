@@ -80,6 +80,15 @@ export async function findDeletedContent({database}, id) {
   return row ? {text: row.text, format: JSON.parse(row.format_json)} : null;
 }
 
+// The path in a listed row is stale once its group has moved.
+export async function findDeletedPath({database}, id) {
+  const [row] = await database.execute(
+    'SELECT sheet_path FROM deleted_sheets WHERE id = ?',
+    [id],
+  );
+  return row?.sheet_path ?? null;
+}
+
 export function removeDeletedSheet({database}, id) {
   return database.execute('DELETE FROM deleted_sheets WHERE id = ?', [id]);
 }

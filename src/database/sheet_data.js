@@ -8,17 +8,24 @@ const SHEET_TABLES = [
   'versions',
 ];
 
-// Re-keys the data of the sheet at fromPath, or of every sheet in that group.
+const DESCENDANT_CONDITION =
+  "substr(sheet_path, 1, length(?2) + 1) = ?2 || '/'";
+
+// Re-keys the data of the sheet at fromPath, or of every sheet in that group. A
+// deleted sheet follows its group, but not a later sheet that has taken its path.
 export function moveSheetData({database, libraryId}, fromPath, toPath) {
-  return database.executeBatch(
-    SHEET_TABLES.map(table => ({
-      sql: `UPDATE OR REPLACE ${table}
-        SET sheet_path = ?3 || substr(sheet_path, length(?2) + 1)
-        WHERE library_id = ?1
-          AND (sheet_path = ?2 OR substr(sheet_path, 1, length(?2) + 1) = ?2 || '/')`,
-      parameters: [libraryId, fromPath, toPath],
-    })),
-  );
+  const createMoveStatement = (table, pathCondition) => ({
+    sql: `UPDATE OR REPLACE ${table}
+      SET sheet_path = ?3 || substr(sheet_path, length(?2) + 1)
+      WHERE library_id = ?1 AND (${pathCondition})`,
+    parameters: [libraryId, fromPath, toPath],
+  });
+  return database.executeBatch([
+    ...SHEET_TABLES.map(table =>
+      createMoveStatement(table, `sheet_path = ?2 OR ${DESCENDANT_CONDITION}`),
+    ),
+    createMoveStatement('deleted_sheets', DESCENDANT_CONDITION),
+  ]);
 }
 
 export function deleteSheetData({database, libraryId}, sheetPath) {

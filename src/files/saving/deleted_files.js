@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import {
   findDeletedContent,
+  findDeletedPath,
   isPathReferenced,
   removeDeletedSheet,
 } from '../../database/deleted_sheets';
@@ -33,7 +34,11 @@ export async function isFilePresent(libraryFiles, path) {
 
 // Recreates the file and its groups, as "name (restored).md" when the name is in
 // use. Resolves to the sheet file.
-export async function restoreDeletedFile({libraryFiles, scope}, {id, path}) {
+export async function restoreDeletedFile({libraryFiles, scope}, {id}) {
+  const path = await findDeletedPath(scope, id);
+  if (path === null) {
+    throw new Error(`Deleted sheet does not exist: id=${id}`);
+  }
   const content = await findDeletedContent(scope, id);
   const {text} = content;
   const format = content.format ?? NEW_SHEET_FORMAT;
@@ -54,8 +59,12 @@ export async function restoreDeletedFile({libraryFiles, scope}, {id, path}) {
   return sheetFile;
 }
 
-// Versions and the goal go too, unless something else at that path uses them.
-export async function purgeDeletedFile({libraryFiles, scope}, {id, path}) {
+// Also deletes the path's versions and goal, unless a file or another row uses them.
+export async function purgeDeletedFile({libraryFiles, scope}, {id}) {
+  const path = await findDeletedPath(scope, id);
+  if (path === null) {
+    return;
+  }
   const hasFile = await isFilePresent(libraryFiles, path);
   await removeDeletedSheet(scope, id);
   if (!hasFile && !(await isPathReferenced(scope, path))) {
