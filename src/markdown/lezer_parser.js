@@ -1,20 +1,22 @@
 // The editor page bundles this module: keep markdown-it and js-yaml out of its
 // import graph.
 import {GFM, parser} from '@lezer/markdown';
-import {COMMENT_EXTENSION} from './comments';
 import {FOOTNOTE_EXTENSION} from './footnotes';
 import {FRONT_MATTER_EXTENSION} from './front_matter';
 import {HIGHLIGHT_EXTENSION} from './highlights';
+import {HTML_COMMENT_EXTENSION} from './html_comments';
 import {IMAGE_LINE_EXTENSION} from './image_lines';
 import {LINK_TEXT_EXTENSION} from './link_text';
 import {NESTING_LIMIT_EXTENSION} from './nesting';
+import {PERCENT_COMMENT_EXTENSION} from './percent_comments';
 import {PLAIN_WORDS_EXTENSION} from './plain_words';
 import {TAG_EXTENSION} from './tags';
 import {WIKI_LINK_EXTENSION} from './wiki_links';
 
 export const DIALECT_EXTENSIONS = [
   GFM,
-  COMMENT_EXTENSION,
+  PERCENT_COMMENT_EXTENSION,
+  HTML_COMMENT_EXTENSION,
   FOOTNOTE_EXTENSION,
   FRONT_MATTER_EXTENSION,
   HIGHLIGHT_EXTENSION,

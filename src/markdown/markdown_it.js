@@ -2,10 +2,11 @@ import MarkdownIt from 'markdown-it';
 import installFootnotes from 'markdown-it-footnote';
 import installHighlights from 'markdown-it-mark';
 import {installBlockState} from './block_state';
-import {installComments} from './comments';
 import {installFrontMatter} from './front_matter';
+import {installHtmlComments} from './html_comments';
 import {installImageLines} from './image_lines';
 import {installNestingLimit} from './nesting';
+import {installPercentComments} from './percent_comments';
 import {matchFrom} from './scanning';
 import {installTableRows} from './table_rows';
 import {installTags} from './tags';
@@ -83,7 +84,8 @@ export function createMarkdownIt() {
     .use(installFootnotes)
     .disable('footnote_inline')
     .use(installHighlights)
-    .use(installComments)
+    .use(installPercentComments)
+    .use(installHtmlComments)
     .use(installFrontMatter)
     .use(installImageLines)
     .use(installTableRows)

@@ -155,10 +155,11 @@ export function parseNextChunk(text, environment, from, length = CHUNK_LENGTH) {
   const to = text.indexOf('\n', from + length) + 1 || text.length;
   const tokens = [];
   const source = text.slice(from, to);
+  environment.isPartialSource = to < text.length;
   markdownIt.block.parse(source, markdownIt, environment, tokens);
   repairTableRows(tokens, source);
   const getLineOffset = createLineLocator(text, from);
-  if (to === text.length) {
+  if (!environment.isPartialSource) {
     return {
       blocks: collectBlocks(tokens, tokens.length, getLineOffset),
       from: to,

@@ -118,6 +118,18 @@ describe('a long sheet', () => {
     expect(analyzeSheet(text).links).toMatchObject([{url: 'b.md'}]);
   });
 
+  it('hides a comment that closes many chunks later', () => {
+    const text = `a\n\n%%\n${`${filler}\n\n`.repeat(20)}%%\nb`;
+
+    expect(analyzeSheet(text).plainText).toBe('a\nb');
+  });
+
+  it('counts the text after a comment mark that never closes', () => {
+    const text = `%%\n${`${filler}\n\n`.repeat(20)}`;
+
+    expect(analyzeSheet(text).wordCount).toBe(12001);
+  });
+
   it('has the tags and headings of a single markdown-it pass', () => {
     const markdownIt = createMarkdownIt();
     const line = fastCheck.constantFrom(

@@ -29,6 +29,8 @@ it.each([
   ['a %%b\nc%% d', 'PercentComment', ['%%b\nc%%']],
   ['%%\na\n\nb\n%%\nc', 'PercentCommentBlock', ['%%\na\n\nb\n%%']],
   ['%%\na\n\nb %% c', 'PercentComment', ['%%\na\n\nb %%']],
+  ['%%\na\n\nb', 'PercentCommentBlock', []],
+  ['> %%\n>\n> a *b*', 'Emphasis', ['*b*']],
   ['> %%\n> a\n> %%', 'QuoteMark', ['>', '>', '>']],
   ['---\na: b\n\n---\nc', 'FrontMatter', ['---\na: b\n\n---']],
   ['---\n---', 'FrontMatterMark', ['---', '---']],
@@ -68,6 +70,23 @@ describe('incremental parsing', () => {
     const tree = reparseText(closedText, {from: end, to: end + 1, insert: ''});
 
     expect(tree.topNode.firstChild.name).toBe('HorizontalRule');
+  });
+
+  it('starts a comment when its closing mark is typed', () => {
+    const text = `%%\n${FILLER}`;
+    const change = {from: text.length, to: text.length, insert: '%%'};
+
+    const tree = reparseText(text, change);
+
+    expect(tree.topNode.firstChild.name).toBe('PercentCommentBlock');
+  });
+
+  it('reuses no block that an unclosed comment held in a quote', () => {
+    const change = {from: 0, to: 4, insert: 'a'};
+
+    const tree = reparseText('> %%\n> > b', change);
+
+    expect(listNodes(tree)).toEqual(listNodes(lezerParser.parse('a\n> > b')));
   });
 
   it('equals a full parse after any edit', () => {

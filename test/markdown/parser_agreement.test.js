@@ -36,10 +36,12 @@ const TAG_FIXTURES = [
   ['%%\n#a\n\n#b\n%%\n#c', ['c']],
   ['text\n%% #a\n\n#b %% #c', ['c']],
   ['text %% #a\n%%\n\n#b', ['b']],
-  ['> %%\n> #a\n\n#b', ['b']],
-  ['- %%\n  #a\n\n  #b\n- #c', ['c']],
+  ['> %%\n> #a\n>\n> %%\n\n#b', ['b']],
+  ['- %%\n  #a\n\n  #b %%\n- #c', ['c']],
+  ['> %%\n> #a\n\n#b %%', ['a', 'b']],
+  ['- %%\n  #a\n\n  ```\n  #b\n  ```\n- #c', ['a', 'c']],
   ['100%% #a', ['a']],
-  ['%% open\n\n#a', []],
+  ['%% open #a\n\n#b\n\n    #c', ['a', 'b']],
   ['---\ncolor: x #a\n---\n#b', ['b']],
   ['---\n#a', ['a']],
   ['<img src="a.png" width="9">\n#a', ['a']],
@@ -66,6 +68,7 @@ const LINK_FIXTURES = [
   ['[a][r]\n\n[r]: b.md', ['b.md']],
   ['|a|b|\n|-|-|\n|[[Plan\\|the plan]]|[[Next]]|', ['Plan', 'Next']],
   ['|a|b|\n|-|-|\n|[[Plan|the plan]]|[[Next]]|', ['Plan', 'Next']],
+  ['> %% [[a]]\n> b\n>\n> [[c]]', ['a', 'c']],
   ['x[^n]\n\n[^n]: [[Plan]]', ['Plan']],
 ];
 
@@ -82,6 +85,7 @@ const HEADING_FIXTURES = [
   ['---\n# a', [[1, 4]]],
   ['\n---\nk: v\n---', [[2, 5]]],
   ['```\n# a\n```\n%%\n# b\n%%\n<!--\n\n# c\n-->', []],
+  ['%% open\n# a', [[1, 8]]],
   ['<img src="a.png" />\n# a', [[1, 20]]],
 ];
 

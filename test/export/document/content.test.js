@@ -12,6 +12,12 @@ describe('the dialect', () => {
     expect(await exportHtmlBody(text)).toBe('<p>Text</p>');
   });
 
+  it('keeps the text after a comment mark that never closes', async () => {
+    expect(await exportHtmlBody('%% a\n\n> b')).toBe(
+      '<p>%% a</p><blockquote><p>b</p></blockquote>',
+    );
+  });
+
   it('turns a wiki link into its label', async () => {
     expect(await exportHtmlBody('[[Plan|the plan]], [[Map]]')).toBe(
       '<p>the plan, Map</p>',

@@ -1,3 +1,4 @@
+import {parseNestedDocument} from './nested_document';
 import {
   blockLineStartsWith,
   getBlockLine,
@@ -6,10 +7,9 @@ import {
 } from './scanning';
 
 const MARK = '%%';
+// Has the length of MARK, and is no markup.
+const MASKED_MARK = ',,';
 const PERCENT_SIGN = 37;
-const LESS_THAN_SIGN = 60;
-const HTML_OPENING_MARK = '<!--';
-const HTML_CLOSING_MARK = '-->';
 // Bounds a scan of the paragraph that repeats for each of its `%%` lines.
 const MAX_INTERRUPTED_PARAGRAPH_LENGTH = 10000;
 
@@ -26,8 +26,8 @@ function findInlineCommentEnd(text, index) {
     : -1;
 }
 
-// Like `<!--`, a block runs to its closing mark or to the end of its container.
-// That needs no lookahead, which incremental parsing could not track.
+// The block runs to the next `%%` in its container. If there is none, the opening
+// mark is text.
 function opensCommentBlock(lineText) {
   return lineText.startsWith(MARK) && findInlineCommentEnd(lineText, 0) < 0;
 }
@@ -55,6 +55,22 @@ function tokenizeInlineComment(state, isSilent) {
   return true;
 }
 
+// The index of the first line from `startLine` that has a `%%`, or -1 if the
+// container ends first.
+function findClosingLine(state, startLine, endLine) {
+  for (
+    let lineIndex = startLine;
+    lineIndex < endLine &&
+    (state.isEmpty(lineIndex) || state.sCount[lineIndex] >= state.blkIndent);
+    lineIndex++
+  ) {
+    if (getBlockLine(state, lineIndex).includes(MARK)) {
+      return lineIndex;
+    }
+  }
+  return -1;
+}
+
 function tokenizeCommentBlock(state, startLine, endLine, isSilent) {
   if (
     !blockLineStartsWith(state, startLine, MARK) ||
@@ -67,55 +83,29 @@ function tokenizeCommentBlock(state, startLine, endLine, isSilent) {
       state.src.slice(state.bMarks[state.line], state.bMarks[startLine]),
     );
   }
-  let nextLine = startLine + 1;
-  let trailingText = '';
-  while (
-    nextLine < endLine &&
-    (state.isEmpty(nextLine) || state.sCount[nextLine] >= state.blkIndent)
-  ) {
-    const lineText = getBlockLine(state, nextLine++);
-    const endIndex = findMarkEnd(lineText, 0);
-    if (endIndex >= 0) {
-      trailingText = lineText.slice(endIndex).trim();
-      break;
+  const closingLine = findClosingLine(state, startLine + 1, endLine);
+  if (closingLine < 0) {
+    // The closing mark may be in the text that follows a partial source.
+    if (state.env.isPartialSource && state.level === 0) {
+      pushBlockToken(state, 'comment', startLine, endLine);
+      return true;
     }
+    return false;
   }
-  pushBlockToken(state, 'comment', startLine, nextLine);
+  const lineText = getBlockLine(state, closingLine);
+  const trailingText = lineText.slice(findMarkEnd(lineText, 0)).trim();
+  pushBlockToken(state, 'comment', startLine, closingLine + 1);
   if (trailingText !== '') {
-    pushParagraphTokens(state, trailingText, [startLine, nextLine]);
+    pushParagraphTokens(state, trailingText, [startLine, closingLine + 1]);
   }
   return true;
 }
 
-// True for `html` that is one comment, closed or not, and nothing else.
-function isHtmlComment(html) {
-  const text = html.trim();
-  const closingIndex = text.indexOf(HTML_CLOSING_MARK);
-  return (
-    text.startsWith(HTML_OPENING_MARK) &&
-    (closingIndex < 0 ||
-      closingIndex + HTML_CLOSING_MARK.length === text.length)
-  );
-}
-
-function retypeHtmlComments(tokens) {
-  for (const token of tokens) {
-    if (token.children) {
-      retypeHtmlComments(token.children);
-    } else if (token.type.startsWith('html_') && isHtmlComment(token.content)) {
-      token.type = 'comment';
-    }
-  }
-}
-
-export function installComments(markdownIt) {
+export function installPercentComments(markdownIt) {
   markdownIt.inline.ruler.before('link', 'comment', tokenizeInlineComment);
   markdownIt.block.ruler.before('table', 'comment', tokenizeCommentBlock, {
     alt: ['paragraph', 'reference', 'blockquote'],
   });
-  markdownIt.core.ruler.after('inline', 'html_comment', state =>
-    retypeHtmlComments(state.tokens),
-  );
 }
 
 function parseInlineCommentNode(context, characterCode, from) {
@@ -130,25 +120,6 @@ function parseInlineCommentNode(context, characterCode, from) {
       );
 }
 
-const lastHtmlClosingIndexes = new WeakMap();
-
-// Lezer's own rule scans to the end of the paragraph for each unclosed `<!--`.
-function skipUnclosedHtmlComment(context, characterCode, from) {
-  const {text, offset} = context;
-  if (
-    characterCode !== LESS_THAN_SIGN ||
-    !text.startsWith(HTML_OPENING_MARK, from - offset)
-  ) {
-    return -1;
-  }
-  if (!lastHtmlClosingIndexes.has(context)) {
-    lastHtmlClosingIndexes.set(context, text.lastIndexOf(HTML_CLOSING_MARK));
-  }
-  return lastHtmlClosingIndexes.get(context) < from - offset
-    ? from + HTML_OPENING_MARK.length
-    : -1;
-}
-
 function isCommentBlockStart(line) {
   return (
     line.next === PERCENT_SIGN && opensCommentBlock(line.text.slice(line.pos))
@@ -160,18 +131,25 @@ function parseCommentBlockNode(context, line) {
     return false;
   }
   const from = context.lineStart + line.pos;
+  const firstLineText = MASKED_MARK + line.text.slice(line.pos + MARK.length);
+  const lines = [{text: firstLineText, prefixLength: 0}];
   const markers = [];
   let endIndex = -1;
   // `line.depth` counts the containers that the line continues.
   while (endIndex < 0 && context.nextLine() && line.depth >= context.depth) {
+    lines.push({text: line.text, prefixLength: line.basePos});
     markers.push(...line.markers);
     endIndex = findMarkEnd(line.text, line.pos);
   }
-  const trailingText = endIndex < 0 ? '' : line.text.slice(endIndex);
-  const commentTo = context.lineStart + endIndex;
-  if (endIndex >= 0) {
-    context.nextLine();
+  if (endIndex < 0) {
+    // Lezer cannot return to the lines that it has consumed. As one node, they are
+    // all parsed again when an edit closes the comment.
+    context.addElement(parseNestedDocument(context, from, lines));
+    return true;
   }
+  const trailingText = line.text.slice(endIndex);
+  const commentTo = context.lineStart + endIndex;
+  context.nextLine();
   const to = context.prevLineEnd();
   // Incremental parsing requires that two blocks never share a line.
   context.addElement(
@@ -185,7 +163,7 @@ function parseCommentBlockNode(context, line) {
   return true;
 }
 
-export const COMMENT_EXTENSION = {
+export const PERCENT_COMMENT_EXTENSION = {
   defineNodes: ['PercentComment', {name: 'PercentCommentBlock', block: true}],
   parseBlock: [
     {
@@ -195,12 +173,5 @@ export const COMMENT_EXTENSION = {
         isCommentBlockStart(line) && canInterruptParagraph(leaf.content),
     },
   ],
-  parseInline: [
-    {name: 'PercentComment', parse: parseInlineCommentNode},
-    {
-      name: 'UnclosedHtmlComment',
-      parse: skipUnclosedHtmlComment,
-      before: 'HTMLTag',
-    },
-  ],
+  parseInline: [{name: 'PercentComment', parse: parseInlineCommentNode}],
 };
