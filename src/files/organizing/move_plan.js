@@ -13,7 +13,7 @@ import {
   isPathWithin,
   resolveRelativePath,
 } from '../../utils/paths';
-import {createAttachmentFinder} from '../indexing/attachments';
+import {createAttachmentFinder, isImagePath} from '../indexing/attachments';
 import {listContents} from './directory_contents';
 import {createSheetEdit, inspectSheets} from './sheet_edits';
 
@@ -21,14 +21,14 @@ const REFERENCE_PATTERN = /\[|<img/i;
 const IMAGE_PATTERN = /!\[|<img/i;
 
 // A reference from outside the item changes only if it spells the item's old or
-// new name, or names a moved sheet that shares its name with another.
-function listAffectedNames(sheetPaths, fromPath, toPath) {
+// new name, or names a moved sheet or image that shares its name with another.
+function listAffectedNames(filePaths, fromPath, toPath) {
   const getNameKey = path => getComparisonKey(getSheetName(path));
   const counts = new Map();
-  for (const nameKey of sheetPaths.map(getNameKey)) {
+  for (const nameKey of filePaths.map(getNameKey)) {
     counts.set(nameKey, (counts.get(nameKey) ?? 0) + 1);
   }
-  const sharedNames = sheetPaths
+  const sharedNames = filePaths
     .filter(path => isPathWithin(path, fromPath))
     .map(getNameKey)
     .filter(nameKey => counts.get(nameKey) > 1);
@@ -143,7 +143,11 @@ export async function planMove(context, {fromPath, toPath, task}) {
 
   const unreadPaths = await inspectSheets(context, {
     contents,
-    names: listAffectedNames(sheetPaths, fromPath, toPath),
+    names: listAffectedNames(
+      [...sheetPaths, ...otherPaths.filter(isImagePath)],
+      fromPath,
+      toPath,
+    ),
     isRequired: path => isPathWithin(path, fromPath),
     task,
     inspectText,
