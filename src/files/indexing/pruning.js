@@ -1,5 +1,6 @@
 import {selectText} from '../../database/index/reads';
 import {getFileName, getParentPath} from '../../utils/paths';
+import {FileNotFound} from '../errors';
 
 const REMOVAL_BATCH_SIZE = 50;
 const PATHS_PER_STEP = 1000;
@@ -16,6 +17,19 @@ function findDirectoryLacking(listings, path) {
     childPath = directoryPath;
   }
   return null;
+}
+
+// Resolves to null for a directory that is gone: its parent's next listing prunes it.
+async function listNames(files, directoryPath) {
+  try {
+    const entries = await files.listDirectory(directoryPath);
+    return new Set(entries.map(entry => entry.name));
+  } catch (error) {
+    if (error instanceof FileNotFound) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 // A file is briefly absent while a sync tool or a rename replaces it, so only
@@ -36,8 +50,7 @@ async function findMissingPaths({index, files, yieldIfDue}, listings) {
       continue;
     }
     if (!secondListings.has(directoryPath)) {
-      const entries = await files.listDirectory(directoryPath);
-      secondListings.set(directoryPath, new Set(entries.map(({name}) => name)));
+      secondListings.set(directoryPath, await listNames(files, directoryPath));
     }
     if (findDirectoryLacking(secondListings, path) !== null) {
       missingPaths.push(path);

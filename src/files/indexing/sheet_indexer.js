@@ -79,7 +79,6 @@ export function createSheetIndexer({index, files, yieldIfDue, onChange}) {
     } catch (error) {
       if (error instanceof FolderAccess || files.isClosed()) {
         releaseClaim(claim);
-        queuedIds = [];
         throw error;
       }
       if (index.getSheetById(sheet.id)?.path === sheet.path) {
@@ -97,13 +96,19 @@ export function createSheetIndexer({index, files, yieldIfDue, onChange}) {
     return sheet?.status === 'pending' && !claims.has(sheet.id);
   }
 
+  // A failure stops all workers. The remaining rows stay pending for the next scan.
   async function drainQueue() {
-    while (queuedIds.length > 0) {
-      const sheet = index.getSheetById(queuedIds.pop());
-      if (isUnclaimed(sheet)) {
-        await indexSheet(sheet);
-        await onChange();
+    try {
+      while (queuedIds.length > 0) {
+        const sheet = index.getSheetById(queuedIds.pop());
+        if (isUnclaimed(sheet)) {
+          await indexSheet(sheet);
+          await onChange();
+        }
       }
+    } catch (error) {
+      queuedIds = [];
+      throw error;
     }
   }
 

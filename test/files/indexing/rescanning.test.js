@@ -91,6 +91,22 @@ describe('a rescan', () => {
     ]);
   });
 
+  it('completes when a directory is removed between its two listings', async () => {
+    const {catalog, libraryFiles, holdNextCall, errors} = await scanTestCatalog(
+      {'Novel/a.md': ''},
+    );
+    libraryFiles.removeItem('Novel/a.md');
+    const heldListing = holdNextCall('listDirectory', 'Novel');
+    const scan = catalog.scanLibrary();
+
+    const {releaseCall} = await heldListing;
+    libraryFiles.removeItem('Novel');
+    releaseCall();
+    await scan;
+
+    expect([catalog.scanStatus, errors]).toEqual(['idle', []]);
+  });
+
   it('reports lost access and keeps the rows', async () => {
     const {catalog, libraryFiles, listPaths, errors} = await scanTestCatalog({
       'a.md': '',

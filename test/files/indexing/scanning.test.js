@@ -72,6 +72,23 @@ describe('a first scan', () => {
     expect(catalog.scanStatus).toBe('idle');
   });
 
+  it('stops indexing when the database refuses a batch', async () => {
+    const paths = Array.from({length: 1100}, (_, index) => `${index}.md`);
+    const {catalog, database, libraryFiles, errors, waitUntil} =
+      await openTestCatalog(Object.fromEntries(paths.map(path => [path, ''])));
+    const executeBatch = jest.spyOn(database, 'executeBatch');
+    libraryFiles.setInterceptor(({method}) => {
+      if (method === 'readFile') {
+        executeBatch.mockRejectedValue(new Error('SQLITE_FULL'));
+      }
+    });
+
+    await catalog.scanLibrary();
+    await waitUntil(() => catalog.scanStatus !== 'indexing');
+
+    expect(errors).toContainEqual(new Error('SQLITE_FULL'));
+  });
+
   it('marks bytes that are not text', async () => {
     const {catalog} = await scanTestCatalog({
       'a.md': Uint8Array.of(0x6e, 0x61, 0xef, 0x76, 0x65),
