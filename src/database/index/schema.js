@@ -1,6 +1,6 @@
 // Raise this when the tables or the analysis of a sheet change: the index is
 // derived from the library's files, so it is rebuilt instead of migrated.
-const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 2;
 
 const TABLE_NAMES = [
   'index_sheets',

@@ -4,9 +4,11 @@
 export const MAX_QUERY_LENGTH = 200;
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
-// Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. The marks
-// of other scripts distinguish letters and stay.
-const ACCENT_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u0652]/g;
+// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and the Indic
+// nukta, which NFC does not recompose and which would lengthen the text. Other
+// marks distinguish letters and stay.
+const ACCENT_PATTERN =
+  /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u0652\u093c\u09bc\u0a3c\u0b3c]/g;
 // Sequences that folding can shorten: marks with their base, and Hangul jamo.
 const CLUSTER_PATTERN = /\P{M}?\p{M}+|[\u1100-\u11ff]+/gu;
 

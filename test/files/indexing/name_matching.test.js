@@ -47,6 +47,18 @@ it('keeps the 20 best', () => {
   expect([matchedPaths.length, matchedPaths[0]]).toEqual([20, 'Note.md']);
 });
 
+it('accepts any query', () => {
+  const nameTable = createNameTable(['The Lighthouse Road.md', '猫.md']);
+  const queries = fc.oneof(fc.string(), fc.string({unit: 'binary'}));
+
+  fc.assert(
+    fc.property(queries, query => {
+      expect(() => matchNames(nameTable, query)).not.toThrow();
+    }),
+    {seed: 1, numRuns: 1000},
+  );
+});
+
 it('finds any name by itself', () => {
   const names = fc
     .string({unit: 'grapheme', minLength: 1})

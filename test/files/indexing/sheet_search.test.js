@@ -33,6 +33,8 @@ it.each([
   ['οδος', 'Η ΟΔΌΣ', 'ΟΔΌΣ'],
   ["don't", 'I don’t know', 'don’t'],
   ['한글', '새 한글'.normalize('NFD'), '한글'.normalize('NFD')],
+  ['fog', '\u09df\u09df fog here', 'fog'],
+  ['\u091c\u093c', 'a \u095b b', '\u095b'],
   ['😀', 'Yes 😀 yes', '😀'],
   ['fog\0', 'In the fog', 'fog'],
 ])('finds %j in %j', async (query, text, expectedMatch) => {
