@@ -1,33 +1,16 @@
-import {createPruneStatement} from './versions';
+import {createArchiveStatements, SHEET_CONDITION} from './versions';
 
 const EXCERPT_SOURCE_LENGTH = 2000;
-const EXTERNAL_ROW_CONDITION =
-  'library_id = ?1 AND sheet_path = ?2 AND is_external = 1';
 
-// The file at sheetPath may hold other text than the row does, so the row's text
-// becomes a version.
-function createArchiveStatements(libraryId, sheetPath) {
-  const parameters = [libraryId, sheetPath];
-  return [
-    {
-      sql: `INSERT INTO versions (library_id, sheet_path, created_at, reason, text)
-        SELECT library_id, sheet_path, deleted_at, 'interval', text
-        FROM deleted_sheets
-        WHERE ${EXTERNAL_ROW_CONDITION} AND NOT EXISTS (
-          SELECT 1 FROM versions WHERE library_id = ?1 AND sheet_path = ?2
-            AND versions.text = deleted_sheets.text)`,
-      parameters,
-    },
-    createPruneStatement(libraryId, sheetPath),
-    {
-      sql: `DELETE FROM deleted_sheets WHERE ${EXTERNAL_ROW_CONDITION}`,
-      parameters,
-    },
-  ];
-}
+// A file that returns may hold other text than its row, so the row is archived.
+const EXTERNAL_ROWS = {
+  table: 'deleted_sheets',
+  dateColumn: 'deleted_at',
+  condition: 'is_external = 1',
+};
 
 // `sheets` is [{path, text, format}]. isExternal means that another app or device
-// removed the files; a path has at most one such row.
+// removed the files; an earlier such row of the path becomes a version.
 export function addDeletedSheets({database, libraryId}, sheets, {isExternal}) {
   return database.executeBatch(
     sheets.flatMap(({path, text, format}) => [
@@ -36,7 +19,7 @@ export function addDeletedSheets({database, libraryId}, sheets, {isExternal}) {
           WHERE library_id = ? AND sheet_path = ? AND text = ?`,
         parameters: [libraryId, path, text],
       },
-      ...createArchiveStatements(libraryId, path),
+      ...createArchiveStatements(EXTERNAL_ROWS, libraryId, path),
       {
         sql: `INSERT INTO deleted_sheets
             (library_id, sheet_path, deleted_at, is_external, format_json, text)
@@ -56,7 +39,9 @@ export function addDeletedSheets({database, libraryId}, sheets, {isExternal}) {
 
 // For a path whose externally removed file has returned.
 export function archiveExternalDeletion({database, libraryId}, sheetPath) {
-  return database.executeBatch(createArchiveStatements(libraryId, sheetPath));
+  return database.executeBatch(
+    createArchiveStatements(EXTERNAL_ROWS, libraryId, sheetPath),
+  );
 }
 
 // Newest first, each with only the start of its text.
@@ -96,10 +81,9 @@ export function removeDeletedSheet({database}, id) {
 // Whether a deleted sheet or unsaved text still needs the path's versions.
 export async function isPathReferenced({database, libraryId}, sheetPath) {
   const rows = await database.execute(
-    `SELECT 1 FROM deleted_sheets WHERE library_id = ?1 AND sheet_path = ?2
+    `SELECT 1 FROM deleted_sheets WHERE ${SHEET_CONDITION}
      UNION ALL
-     SELECT 1 FROM pending_writes
-     WHERE library_id = ?1 AND sheet_path = ?2 AND is_written = 0`,
+     SELECT 1 FROM pending_writes WHERE ${SHEET_CONDITION} AND is_written = 0`,
     [libraryId, sheetPath],
   );
   return rows.length > 0;

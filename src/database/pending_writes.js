@@ -1,30 +1,13 @@
-// One row per edited sheet holds the writer's latest text. While is_written is 0
-// the file lacks that text. Afterwards the row stays until a version takes it over,
-// because a sync tool may overwrite the file while the app is not running.
-import {createPruneStatement} from './versions';
+// One row per edited sheet holds the user's latest text. While is_written is 0
+// the file lacks that text. Afterwards the row stays until it is archived as a
+// version, because a sync tool may overwrite the file while the app is not running.
+import {createArchiveStatements, SHEET_CONDITION} from './versions';
 
-const SHEET_CONDITION = 'library_id = ?1 AND sheet_path = ?2';
-
-// Turns the sheet's written row, if it has one, into an interval version.
-function createArchiveStatements(libraryId, sheetPath) {
-  const parameters = [libraryId, sheetPath];
-  return [
-    {
-      sql: `INSERT INTO versions (library_id, sheet_path, created_at, reason, text)
-        SELECT library_id, sheet_path, edited_at, 'interval', text
-        FROM pending_writes
-        WHERE ${SHEET_CONDITION} AND is_written = 1 AND NOT EXISTS (
-          SELECT 1 FROM versions
-          WHERE ${SHEET_CONDITION} AND versions.text = pending_writes.text)`,
-      parameters,
-    },
-    createPruneStatement(libraryId, sheetPath),
-    {
-      sql: `DELETE FROM pending_writes WHERE ${SHEET_CONDITION} AND is_written = 1`,
-      parameters,
-    },
-  ];
-}
+const WRITTEN_ROWS = {
+  table: 'pending_writes',
+  dateColumn: 'edited_at',
+  condition: 'is_written = 1',
+};
 
 // A session's first row may replace one that an earlier session left unarchived.
 export function savePendingWrite(
@@ -32,7 +15,9 @@ export function savePendingWrite(
   {sheetPath, baseHash, isWritten, editedAt, text, isFirstRow},
 ) {
   return database.executeBatch([
-    ...(isFirstRow ? createArchiveStatements(libraryId, sheetPath) : []),
+    ...(isFirstRow
+      ? createArchiveStatements(WRITTEN_ROWS, libraryId, sheetPath)
+      : []),
     {
       sql: `INSERT OR REPLACE INTO pending_writes
           (library_id, sheet_path, base_hash, is_written, edited_at, text)
@@ -67,5 +52,7 @@ export async function listPendingPaths({database, libraryId}, {isWritten}) {
 }
 
 export function archiveWrittenText({database, libraryId}, sheetPath) {
-  return database.executeBatch(createArchiveStatements(libraryId, sheetPath));
+  return database.executeBatch(
+    createArchiveStatements(WRITTEN_ROWS, libraryId, sheetPath),
+  );
 }

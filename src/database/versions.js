@@ -1,10 +1,10 @@
 const MAX_VERSION_COUNT = 100;
 
-// Statements below take the library id as ?1 and the sheet path as ?2.
-const SHEET_CONDITION = 'library_id = ?1 AND sheet_path = ?2';
+// Takes the library id as ?1 and the sheet path as ?2.
+export const SHEET_CONDITION = 'library_id = ?1 AND sheet_path = ?2';
 
 // Removes interval versions first, oldest first, and never the newest row.
-export function createPruneStatement(libraryId, sheetPath) {
+function createPruneStatement(libraryId, sheetPath) {
   return {
     sql: `DELETE FROM versions WHERE id IN (
       SELECT id FROM versions
@@ -17,8 +17,31 @@ export function createPruneStatement(libraryId, sheetPath) {
   };
 }
 
+// Deletes the sheet's rows of `table` that meet `condition`, and keeps each text
+// that no version holds yet as an interval version, dated by `dateColumn`.
+export function createArchiveStatements(
+  {table, dateColumn, condition},
+  libraryId,
+  sheetPath,
+) {
+  const rows = `FROM ${table} WHERE ${SHEET_CONDITION} AND ${condition}`;
+  const parameters = [libraryId, sheetPath];
+  return [
+    {
+      sql: `INSERT INTO versions (library_id, sheet_path, created_at, reason, text)
+        SELECT library_id, sheet_path, ${dateColumn}, 'interval', text
+        ${rows} AND NOT EXISTS (
+          SELECT 1 FROM versions
+          WHERE ${SHEET_CONDITION} AND versions.text = ${table}.text)`,
+      parameters,
+    },
+    createPruneStatement(libraryId, sheetPath),
+    {sql: `DELETE ${rows}`, parameters},
+  ];
+}
+
 // An interval version is skipped when another version holds the same text.
-// word_count starts as NULL, because counting a novel would delay its save.
+// word_count starts as NULL, because counting a long text would delay its save.
 export function addVersion({database, libraryId}, {sheetPath, reason, text}) {
   return database.executeBatch([
     {

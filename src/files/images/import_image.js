@@ -23,16 +23,17 @@ function getPortableBaseName(fileName) {
   return characters.slice(0, MAX_BASE_NAME_LENGTH).join('').trim() || 'picture';
 }
 
+export function getAssetsPath(sheetPath) {
+  return joinPath(getParentPath(sheetPath), ASSETS_DIRECTORY_NAME);
+}
+
 // Copies an image into `assets/` beside the sheet, under a name that is not in
 // use. Resolves to {relativePath, alt}.
 export async function importImage(
   libraryFiles,
   {sheetPath, fileName, extension, bytes},
 ) {
-  const directoryPath = joinPath(
-    getParentPath(sheetPath),
-    ASSETS_DIRECTORY_NAME,
-  );
+  const directoryPath = getAssetsPath(sheetPath);
   const baseName = getPortableBaseName(fileName);
   await createDirectories(libraryFiles, directoryPath);
   const {path} = await createNumberedFile(libraryFiles, {

@@ -3,18 +3,13 @@ import {findImageSources} from '../../markdown/rewrites';
 import {areBytesEqual} from '../../utils/bytes';
 import {MAX_IMAGE_SIZE} from '../../utils/limits';
 import {
-  ASSETS_DIRECTORY_NAME,
   getExtension,
   getFileName,
   getParentPath,
   joinPath,
 } from '../../utils/paths';
 import {FileNotFound, FileTooLarge} from '../errors';
-import {importImage} from '../images/import_image';
-
-function getAssetsPath(sheetPath) {
-  return joinPath(getParentPath(sheetPath), ASSETS_DIRECTORY_NAME);
-}
+import {getAssetsPath, importImage} from '../images/import_image';
 
 // Resolves to null for an image that is missing or too large.
 async function readImageBytes(libraryFiles, path) {
@@ -45,7 +40,7 @@ async function copyImage(libraryFiles, {fileName, bytes, sheetPath}) {
 }
 
 // Copies the images that `text` shows from the assets directory beside fromPath
-// to the one beside toPath, so that they outlive the sheet's former group. The
+// to the one beside toPath, so that deleting the former group leaves them. The
 // originals stay, as other sheets may show them. Resolves to a Map from each
 // copied image's source to the path of its copy.
 export async function copySheetImages(
@@ -55,12 +50,12 @@ export async function copySheetImages(
   const copyPaths = new Map();
   for (const {syntax, source} of findImageSources(text)) {
     const {path = ''} = resolveImageSource(source, fromPath);
-    const isCopied =
+    const shouldCopy =
       syntax !== 'wiki' &&
       getParentPath(path) === getAssetsPath(fromPath) &&
       !copyPaths.has(source) &&
       !task.isCancelled;
-    const bytes = isCopied ? await readImageBytes(libraryFiles, path) : null;
+    const bytes = shouldCopy ? await readImageBytes(libraryFiles, path) : null;
     if (bytes !== null) {
       const copyPath = await copyImage(libraryFiles, {
         fileName: getFileName(path),
