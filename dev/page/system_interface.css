@@ -2,7 +2,6 @@
 [data-appearance='light'] {
   --surface: rgb(249 249 249 / 92%);
   --label: #111;
-  --secondary-label: #66666b;
   --separator: rgb(60 60 67 / 20%);
   --fill: rgb(118 118 128 / 14%);
   --tint: #0062d6;
@@ -13,7 +12,6 @@
 [data-appearance='dark'] {
   --surface: rgb(46 47 51 / 94%);
   --label: #fff;
-  --secondary-label: #aeaeb4;
   --separator: rgb(255 255 255 / 16%);
   --fill: rgb(140 140 150 / 24%);
   --tint: #5aaaff;
@@ -138,8 +136,7 @@
   text-align: start;
 }
 
-.system-menu button + button,
-.system-menu-title + button {
+.system-menu button + button {
   box-shadow: inset 0 1px var(--separator);
 }
 
@@ -160,18 +157,6 @@
 
 .system-menu-label {
   flex: 1;
-}
-
-.system-menu-label small,
-.system-menu-title {
-  display: block;
-  color: var(--secondary-label);
-  font-size: 13px;
-  line-height: 18px;
-}
-
-.system-menu-title {
-  padding: 9px 16px;
 }
 
 .system-menu-section + .system-menu-section {

@@ -1,20 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const {readIfAvailable} = require('./read_if_available');
 
 const NOTIFICATION_DELAY_MS = 100;
-const UNAVAILABLE_CODES = ['EACCES', 'ELOOP', 'ENOENT', 'ENOTDIR', 'EPERM'];
-
-// Another process can remove or lock a path between any two calls.
-function readIfAvailable(readValue) {
-  try {
-    return readValue();
-  } catch (error) {
-    if (UNAVAILABLE_CODES.includes(error.code)) {
-      return undefined;
-    }
-    throw error;
-  }
-}
 
 function getSignature(absolutePath) {
   const stats = readIfAvailable(() => fs.lstatSync(absolutePath));
@@ -105,4 +93,4 @@ function createDirectoryWatcher(rootDirectory, listener) {
   };
 }
 
-module.exports = {createDirectoryWatcher, readIfAvailable};
+module.exports = {createDirectoryWatcher};

@@ -3,15 +3,13 @@
 const crypto = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
-const {
-  createDirectoryWatcher,
-  readIfAvailable,
-} = require('./directory_watcher');
+const {createDirectoryWatcher} = require('./directory_watcher');
 const {
   isInsideDirectory,
   resolveEntryPath,
   resolveTargetPath,
 } = require('./library_paths');
+const {readIfAvailable} = require('./read_if_available');
 const {createServiceError} = require('./service_error');
 
 const ERROR_NAMES_BY_CODE = {

@@ -1,4 +1,4 @@
-// Answers one page's calls. A call is {callId, service, method, parameters}, its
+// Handles one page's calls. A call is {callId, service, method, parameters}, its
 // reply {callId, result} or {callId, error}; both are MessagePack.
 const {decode, encode} = require('@msgpack/msgpack');
 const {createDiskLibraryFiles} = require('./disk_library_files');
@@ -83,7 +83,7 @@ function servePageSocket(socket, sharedServices) {
 
   // File and SQL methods finish their work before they return a promise, so calls
   // take effect in the order of their messages.
-  async function answerCall(data) {
+  async function handleCall(data) {
     const {callId, ...call} = decode(data);
     try {
       sendMessage({callId, result: await callMethod(services, call)});
@@ -94,7 +94,7 @@ function servePageSocket(socket, sharedServices) {
 
   watchLibrary(() => sendMessage({event: 'libraryChanged'}));
   socket.on('message', data =>
-    answerCall(data).catch(() =>
+    handleCall(data).catch(() =>
       socket.close(INVALID_MESSAGE_CLOSE_CODE, 'Message is not a call'),
     ),
   );

@@ -1,3 +1,4 @@
+import {getFileName} from '../../src/utils/paths';
 import {showDialog} from './overlays/dialog';
 
 const OPEN_PDF_DIALOG = {
@@ -8,10 +9,6 @@ const OPEN_PDF_DIALOG = {
     {id: 'open', label: 'Open', style: 'default'},
   ],
 };
-
-function getFileName(filePath) {
-  return filePath.split('/').at(-1);
-}
 
 function getExportUrl(filePath) {
   return `/exports/${encodeURIComponent(getFileName(filePath))}`;

@@ -1,6 +1,6 @@
 import {FolderAccess, UnsupportedDirectory} from '../../src/files/errors';
 
-const STALLED_READ_THRESHOLD = 14;
+const READ_COUNT_BEFORE_STALL = 14;
 
 function stallCall() {
   return new Promise(() => {});
@@ -28,7 +28,7 @@ const FAULTS = {
   readFailure: {'libraryFiles.readFile': createFailingCall()},
   stalledReads: {
     'libraryFiles.readFile': ({callMethod, callCount}) =>
-      callCount > STALLED_READ_THRESHOLD ? stallCall() : callMethod(),
+      callCount > READ_COUNT_BEFORE_STALL ? stallCall() : callMethod(),
   },
   writeFailure: {'libraryFiles.replaceFile': createFailingCall()},
   cloudPlaceholders: {

@@ -1,7 +1,6 @@
 import {FileTooLarge, PhotoAccessDenied} from '../../src/files/errors';
 import {MAX_IMAGE_SIZE} from '../../src/utils/limits';
 
-// Read once: a navigation library may rewrite the address later.
 const IS_PHOTO_ACCESS_DENIED =
   new URLSearchParams(location.search).get('photoAccess') === 'denied';
 

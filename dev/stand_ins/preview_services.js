@@ -1,10 +1,11 @@
 import {createDirectoryPicker} from './directory_picker';
 import {createExportFiles} from './export_files';
 import {imagePicker} from './image_picker';
+import {createLibraryFiles} from './library_files';
 import {showDialog} from './overlays/dialog';
 import {showToast} from './overlays/toast';
 import {connectToServer} from './server_connection';
-import {createLibraryFiles, createSqlite} from './storage';
+import {createSqlite} from './sqlite';
 import DatePicker from './views/date_picker';
 import MenuView from './views/menu_view';
 import WebView from './views/web_view';

@@ -34,8 +34,16 @@ function getMenuItem(name) {
   return page.getByRole('menuitem', {name});
 }
 
+// Waits for the first event.
 function readEvents() {
   return page.getByTestId('events').filter({hasText: /./}).textContent();
+}
+
+async function focusTextField() {
+  const textField = preview.editorFrame.getByRole('textbox');
+  await textField.tap();
+  await preview.editorFrame.locator('textarea:focus').waitFor();
+  return textField;
 }
 
 function showDeleteDialog() {
@@ -57,6 +65,8 @@ beforeEach(async () => {
   });
   page = preview.page;
   await preview.editorFrame.getByRole('textbox').waitFor();
+  // The frame's scripts follow its text field.
+  await page.frames()[1].waitForLoadState();
 });
 afterEach(() => preview.closePreview());
 
@@ -84,7 +94,7 @@ describe('MenuView', () => {
     expect(await readEvents()).toBe('delete');
   });
 
-  it('opens on a right click and omits hidden actions', async () => {
+  it('opens on a right click', async () => {
     await getButton('Card').click({button: 'right'});
     await page.getByRole('menu').waitFor();
 
@@ -106,6 +116,7 @@ describe('MenuView', () => {
 
   it('stays on screen when its anchor is in a corner', async () => {
     await getButton('More').tap();
+    await getMenuItem('Delete').tap({trial: true});
     const box = await page.getByRole('menu').boundingBox();
 
     expect(box.x + box.width).toBeLessThanOrEqual(390);
@@ -113,8 +124,7 @@ describe('MenuView', () => {
   });
 
   it('closes on Escape and leaves the focus in the web view', async () => {
-    const textField = preview.editorFrame.getByRole('textbox');
-    await textField.tap();
+    const textField = await focusTextField();
     await getButton('More').tap();
     await page.getByRole('menu').waitFor();
     await page.keyboard.press('Escape');
@@ -139,9 +149,9 @@ describe('WebView', () => {
   });
 
   it('keeps the focus when a button is tapped', async () => {
-    const textField = preview.editorFrame.getByRole('textbox');
-    await textField.tap();
+    const textField = await focusTextField();
     await getButton('Bold').tap();
+    await readEvents();
     await page.keyboard.type('fog');
 
     expect(await textField.inputValue()).toBe('fog');
@@ -150,8 +160,7 @@ describe('WebView', () => {
 
 describe('dialogs', () => {
   it('returns the focus to the web view', async () => {
-    const textField = preview.editorFrame.getByRole('textbox');
-    await textField.tap();
+    const textField = await focusTextField();
     await Promise.all([showDeleteDialog(), getButton('Cancel').tap()]);
     await page.keyboard.type('fog');
 
@@ -191,6 +200,7 @@ it('returns the name and bytes of a picked image', async () => {
       buffer: Buffer.from([1, 2]),
     }),
   );
+  // A browser opens its file chooser only after a user's input.
   await getButton('Bold').tap();
 
   expect(
@@ -218,18 +228,26 @@ it('restores the fields of a FileTooLarge error', async () => {
   ).toEqual({name: 'FileTooLarge', size: 5, maxSize: 2});
 });
 
-it('keeps the order of SQL calls, and their rows across a reload', async () => {
+it('runs SQL calls in the order in which they were made', async () => {
+  expect(
+    await runInPage(`const connection = await services.sqlite.openConnection('test.db');
+      connection.execute('CREATE TABLE items (name)');
+      connection.executeBatch([{sql: 'INSERT INTO items VALUES (?)', parameters: ['first']}]);
+      connection.execute('INSERT INTO items VALUES (?)', [null]);
+      return connection.execute('SELECT name FROM items');`),
+  ).toEqual([{name: 'first'}, {name: null}]);
+});
+
+it('keeps the database across a reload', async () => {
   await runInPage(`const connection = await services.sqlite.openConnection('test.db');
-    connection.execute('CREATE TABLE items (name)');
-    connection.executeBatch([{sql: 'INSERT INTO items VALUES (?)', parameters: ['first']}]);
-    await connection.execute('INSERT INTO items VALUES (?)', [null]);`);
+    await connection.execute("CREATE TABLE items AS SELECT 'first' AS name");`);
   await page.reload();
   await getButton('Bold').waitFor();
 
   expect(
     await runInPage(`const connection = await services.sqlite.openConnection('test.db');
       return connection.execute('SELECT name FROM items');`),
-  ).toEqual([{name: 'first'}, {name: null}]);
+  ).toEqual([{name: 'first'}]);
 });
 
 it('downloads a shared PDF under its name', async () => {

@@ -5,19 +5,17 @@ import {interceptKeys} from './overlay';
 
 const SCREEN_MARGIN = 8;
 
-// Returns [{title, actions}]: an inline submenu is a section of its own.
-function splitIntoSections(actions, title) {
-  const sections = [{title, actions: []}];
-  for (const action of actions.filter(({attributes}) => !attributes?.hidden)) {
-    if (action.displayInline && action.subactions) {
-      sections.push(...splitIntoSections(action.subactions, action.title), {
-        actions: [],
-      });
+// Returns a list of actions for each section. An inline submenu is one section.
+function splitIntoSections(actions) {
+  const sections = [[]];
+  for (const action of actions) {
+    if (action.displayInline) {
+      sections.push(action.subactions, []);
     } else {
-      sections.at(-1).actions.push(action);
+      sections.at(-1).push(action);
     }
   }
-  return sections.filter(section => section.actions.length > 0);
+  return sections.filter(section => section.length > 0);
 }
 
 async function positionMenu(anchorRectangle, menuElement) {
@@ -43,7 +41,6 @@ function preventDefault(event) {
 
 // The menu never takes the focus; the arrow keys move `activeIndex` instead.
 export default function Menu({
-  title,
   actions,
   anchorRectangle,
   appearance,
@@ -52,15 +49,14 @@ export default function Menu({
 }) {
   const menuRef = useRef(null);
   const hasPointerDownRef = useRef(false);
-  const [parentActions, setParentActions] = useState([]);
+  const [parentAction, setParentAction] = useState(null);
   const [activeIndex, setActiveIndex] = useState(-1);
 
-  const parentAction = parentActions.at(-1);
   const sections = parentAction
-    ? [{actions: [parentAction]}, ...splitIntoSections(parentAction.subactions)]
-    : splitIntoSections(actions, title);
+    ? [[parentAction], parentAction.subactions]
+    : splitIntoSections(actions);
   const enabledActions = sections
-    .flatMap(section => section.actions)
+    .flat()
     .filter(({attributes}) => !attributes?.disabled);
 
   function chooseAction(action) {
@@ -68,9 +64,9 @@ export default function Menu({
     if (!action) {
       onClose();
     } else if (action === parentAction) {
-      setParentActions(parentActions.slice(0, -1));
+      setParentAction(null);
     } else if (action.subactions?.length) {
-      setParentActions([...parentActions, action]);
+      setParentAction(action);
     } else {
       onSelect(action);
     }
@@ -114,21 +110,14 @@ export default function Menu({
         ref={menuRef}
         className="system-surface system-menu"
         role="menu"
-        aria-label={parentAction?.title || title || 'Actions'}>
+        aria-label={parentAction?.title ?? 'Actions'}>
         {sections.map((section, sectionIndex) => (
-          <div
-            key={sectionIndex}
-            className="system-menu-section"
-            role="group"
-            aria-label={section.title}>
-            {section.title ? (
-              <div className="system-menu-title">{section.title}</div>
-            ) : null}
-            {section.actions.map((action, actionIndex) => (
+          <div key={sectionIndex} className="system-menu-section" role="group">
+            {section.map((action, actionIndex) => (
               <MenuItem
                 key={actionIndex}
                 action={action}
-                hasStateColumn={section.actions.some(({state}) => state)}
+                hasStateColumn={section.some(({state}) => state)}
                 isActive={action === enabledActions[activeIndex]}
                 isParent={action === parentAction}
                 onPress={() => chooseAction(action)}

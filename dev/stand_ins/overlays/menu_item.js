@@ -1,9 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Minus from 'lucide-react-native/icons/minus';
-
-const STATE_ICONS = {on: Check, mixed: Minus};
 
 function getTrailingIcon(action, isParent) {
   if (isParent) {
@@ -19,8 +16,7 @@ export default function MenuItem({
   isParent,
   onPress,
 }) {
-  const {title, subtitle, state, subactions, attributes = {}} = action;
-  const StateIcon = STATE_ICONS[state];
+  const {title, state, subactions, attributes = {}} = action;
   const TrailingIcon = getTrailingIcon(action, isParent);
   const actionStyle = attributes.destructive ? 'destructive' : 'default';
 
@@ -28,7 +24,6 @@ export default function MenuItem({
     <button
       role="menuitem"
       aria-label={title}
-      aria-description={subtitle}
       aria-current={state === 'on'}
       aria-expanded={subactions?.length ? isParent : undefined}
       data-active={isActive}
@@ -38,13 +33,10 @@ export default function MenuItem({
       onClick={onPress}>
       {hasStateColumn && (
         <span className="system-menu-state">
-          {StateIcon && <StateIcon size={16} strokeWidth={2.6} />}
+          {state === 'on' && <Check size={16} strokeWidth={2.6} />}
         </span>
       )}
-      <span className="system-menu-label">
-        {title}
-        {subtitle ? <small>{subtitle}</small> : null}
-      </span>
+      <span className="system-menu-label">{title}</span>
       {TrailingIcon && <TrailingIcon size={19} strokeWidth={1.8} />}
     </button>
   );

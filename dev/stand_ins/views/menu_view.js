@@ -1,60 +1,38 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {getAppAppearance} from '../overlays/appearance';
 import Menu from '../overlays/menu';
 import {mountOverlay} from '../overlays/overlay';
 import {listenForLongPress, listenForTap} from './menu_gestures';
 
-// Takes the props of @react-native-menu/menu.
+// Takes the props of @react-native-menu/menu that the app uses.
 export default function MenuView({
-  ref,
-  title,
   actions,
   themeVariant,
   shouldOpenOnLongPress = false,
   onPressAction,
-  onOpenMenu,
-  onCloseMenu,
   ...viewProps
 }) {
   const viewRef = useRef(null);
   const [anchorRectangle, setAnchorRectangle] = useState(null);
 
-  const closeMenu = useEffectEvent(() => {
-    setAnchorRectangle(null);
-    onCloseMenu?.();
+  const closeMenu = () => setAnchorRectangle(null);
+
+  const selectAction = useEffectEvent(({id}) => {
+    closeMenu();
+    onPressAction({nativeEvent: {event: id}});
   });
 
-  const selectAction = useEffectEvent(({id, attributes}) => {
-    if (!attributes?.keepsMenuPresented) {
-      closeMenu();
-    }
-    onPressAction?.({nativeEvent: {event: id}});
-  });
-
-  const presentMenu = useEffectEvent(() => {
-    onOpenMenu?.();
-    return mountOverlay(
+  const presentMenu = useEffectEvent(() =>
+    mountOverlay(
       <Menu
-        title={title}
         actions={actions}
         anchorRectangle={anchorRectangle}
-        appearance={
-          ['light', 'dark'].includes(themeVariant)
-            ? themeVariant
-            : getAppAppearance()
-        }
+        appearance={themeVariant}
         onSelect={selectAction}
         onClose={closeMenu}
       />,
-    );
-  });
+    ),
+  );
 
   useEffect(
     () => (anchorRectangle ? presentMenu() : undefined),
@@ -74,10 +52,6 @@ export default function MenuView({
     );
     return () => controller.abort();
   }, [shouldOpenOnLongPress]);
-
-  useImperativeHandle(ref, () => ({
-    show: () => setAnchorRectangle(viewRef.current.getBoundingClientRect()),
-  }));
 
   return <View ref={viewRef} {...viewProps} />;
 }

@@ -24,23 +24,17 @@ const FRAME_STYLE = {
 export default function WebView({
   ref,
   source: {html},
-  javaScriptEnabled = true,
   accessibilityLabel,
   testID,
   style,
   containerStyle,
-  onLoad,
-  onLoadEnd,
   onMessage,
   onShouldStartLoadWithRequest,
 }) {
   const frameRef = useRef(null);
   const frameHtml = useMemo(
-    () =>
-      javaScriptEnabled
-        ? html.replace(DOCTYPE_PATTERN, `$&${BRIDGE_SCRIPT}`)
-        : html,
-    [html, javaScriptEnabled],
+    () => html.replace(DOCTYPE_PATTERN, `$&${BRIDGE_SCRIPT}`),
+    [html],
   );
 
   const receiveMessage = useEffectEvent(({source, data}) => {
@@ -79,10 +73,7 @@ export default function WebView({
   }
 
   function handleLoad() {
-    const event = {nativeEvent: {url: 'about:blank'}};
     frameRef.current.contentWindow.addEventListener('click', handleLinkClick);
-    onLoad?.(event);
-    onLoadEnd?.(event);
   }
 
   useLayoutEffect(() => {
@@ -113,7 +104,6 @@ export default function WebView({
       <iframe
         ref={frameRef}
         title={accessibilityLabel ?? 'Web view'}
-        sandbox={javaScriptEnabled ? undefined : 'allow-same-origin'}
         srcDoc={frameHtml}
         style={FRAME_STYLE}
         onLoad={handleLoad}
