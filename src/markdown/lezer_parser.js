@@ -1,6 +1,6 @@
 // The editor page bundles this module: keep markdown-it and js-yaml out of its
 // import graph.
-import {GFM, parser} from '@lezer/markdown';
+import {Autolink, parser, Strikethrough, TaskList} from '@lezer/markdown';
 import {FOOTNOTE_EXTENSION} from './footnotes';
 import {FRONT_MATTER_EXTENSION} from './front_matter';
 import {HIGHLIGHT_EXTENSION} from './highlights';
@@ -10,11 +10,15 @@ import {LINK_TEXT_EXTENSION} from './link_text';
 import {NESTING_LIMIT_EXTENSION} from './nesting';
 import {PERCENT_COMMENT_EXTENSION} from './percent_comments';
 import {PLAIN_WORDS_EXTENSION} from './plain_words';
+import {TABLE_EXTENSION} from './table_blocks';
 import {TAG_EXTENSION} from './tags';
 import {WIKI_LINK_EXTENSION} from './wiki_links';
 
 export const DIALECT_EXTENSIONS = [
-  GFM,
+  TABLE_EXTENSION,
+  TaskList,
+  Strikethrough,
+  Autolink,
   PERCENT_COMMENT_EXTENSION,
   HTML_COMMENT_EXTENSION,
   FOOTNOTE_EXTENSION,

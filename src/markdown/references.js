@@ -6,6 +6,26 @@ import {matchTag} from './tags';
 import {parseDestination} from './urls';
 import {LABELED_WIKI_LINK_PATTERN, matchWikiLink} from './wiki_links';
 
+// Every link, image and tag has one of these.
+const REFERENCE_MARK_PATTERN = /[[#<]/;
+
+const plainParagraphParser = {
+  nextLine: () => false,
+  finish: (context, leaf) => !REFERENCE_MARK_PATTERN.test(leaf.content),
+};
+
+// Omits the paragraphs that cannot hold a reference, since inline parsing takes
+// most of the time. The rule follows those of all other leaf blocks.
+const referenceParser = lezerParser.configure({
+  parseBlock: [
+    {
+      name: 'PlainParagraph',
+      leaf: () => plainParagraphParser,
+      after: 'TaskList',
+    },
+  ],
+});
+
 // Lezer ends a table cell at the pipe of `[[Name|label]]`. Offsets are unchanged.
 function maskWikiLinkPipes(text) {
   return text.replace(new RegExp(LABELED_WIKI_LINK_PATTERN, 'g'), source =>
@@ -99,7 +119,7 @@ function parseReferences(text) {
     }
   }
 
-  lezerParser.parse(maskWikiLinkPipes(text)).iterate({enter: collectNode});
+  referenceParser.parse(maskWikiLinkPipes(text)).iterate({enter: collectNode});
   for (const {key, destination} of definitions) {
     (imageKeys.has(key) ? images : links).push(destination);
   }

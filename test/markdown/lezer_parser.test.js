@@ -35,6 +35,7 @@ it.each([
   ['---\na: b\n\n---\nc', 'FrontMatter', ['---\na: b\n\n---']],
   ['---\n---', 'FrontMatterMark', ['---', '---']],
   ['---\na: b', 'FrontMatter', []],
+  ['a\n|b|\n|-|\nc\n\nd | e', 'Table', ['|b|\n|-|\nc']],
   ['<img src="a">\n*b*', 'HTMLBlock', ['<img src="a">']],
 ])('finds in %j the %s nodes', (text, nodeName, expectedTexts) => {
   expect(getNodeTexts(text, nodeName)).toEqual(expectedTexts);

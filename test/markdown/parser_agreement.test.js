@@ -28,6 +28,7 @@ const TAG_FIXTURES = [
   ['![alt #x](a.png) [[Plan| #y]]', []],
   ['[see #x][label]\n\n[label]: u', []],
   ['[later #x] and [ #y', ['x', 'y']],
+  ['plain\n\n> plain\n> #a\n\n- [ ] plain\n\n#b', ['a', 'b']],
   ['# Title #draft', ['draft']],
   ['- #a\n- [ ] #b\n\n>#c\n>#d', ['a', 'b', 'c', 'd']],
   ['| #a | b |\n|-|-|\n|#c| d |', ['a', 'c']],

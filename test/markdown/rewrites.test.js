@@ -97,6 +97,12 @@ describe('images', () => {
     ]);
   });
 
+  it('finds an <img> in a paragraph without other markup', () => {
+    expect(findImageSources('a <img src="p.png">')).toMatchObject([
+      {source: 'p.png'},
+    ]);
+  });
+
   it('writes a new source in the style of the old one', () => {
     const changes = getImageSourceChanges(text, () => 'é (1).png');
 
