@@ -24,6 +24,7 @@ const TableEditor = LibraryScoped.named('TableEditor')
     activeColumnIndex: 0,
     alignments: types.frozen([]),
     isModified: false,
+    isSaving: false,
   })
   .volatile(() => ({
     rows: [],
@@ -122,6 +123,9 @@ const TableEditor = LibraryScoped.named('TableEditor')
       },
 
       saveTable: flow(function* () {
+        if (self.isSaving) {
+          return;
+        }
         const {tab, sourceText, prefixes} = self.origin;
         const {buffer} = tab.session;
         const text = buffer.getText();
@@ -136,6 +140,7 @@ const TableEditor = LibraryScoped.named('TableEditor')
           from === -1
             ? {from: text.length, to: text.length, insert: `\n\n${tableText}\n`}
             : {from, to: from + sourceText.length, insert: tableText};
+        self.isSaving = true;
         try {
           const isApplied = yield buffer.requestChanges({
             changes: [change],
@@ -144,12 +149,14 @@ const TableEditor = LibraryScoped.named('TableEditor')
           });
           if (!isApplied) {
             throw new Error(
-              `saveTable was refused: revision=${buffer.revision}`,
+              `Text changed during saveTable: path=${tab.path} revision=${buffer.revision}`,
             );
           }
         } catch (error) {
           root.reportError(error, "Couldn't save the table. Try again.");
           return;
+        } finally {
+          self.isSaving = false;
         }
         self.isModified = false;
         root.navigation.closeScreen('TableEditor');

@@ -145,3 +145,16 @@ it('keeps both tables when a reload has changed the original', async () => {
 
   expect(app.editorPage.getText()).toBe('| b |\n|-|\n\n| new |\n| --- |\n');
 });
+
+it('ignores a second tap on Save while the first is being applied', async () => {
+  const app = await openGrid();
+  await enterText('Row 1, column 1', 'Bergen');
+  const saveButton = screen.getByRole('button', {name: 'Save'});
+
+  await performAction(() => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(app.editorPage.getMessages('applyChanges')).toHaveLength(1);
+});
