@@ -17,6 +17,7 @@ const Prompt = types
       self.options = options;
       self.text = options.initialText ?? '';
       self.errorMessage = null;
+      self.isSubmitting = false;
       getRoot(self).navigation.openScreen('Prompt');
       return new Promise(resolve => {
         self.resolveAnswer = resolve;
@@ -33,17 +34,24 @@ const Prompt = types
         return;
       }
       const root = getRoot(self);
+      const {options} = self;
+      let errorMessage;
       self.isSubmitting = true;
       try {
-        self.errorMessage = yield Promise.resolve(
-          self.options.submitText(self.text.trim()),
+        errorMessage = yield Promise.resolve(
+          options.submitText(self.text.trim()),
         );
       } catch (error) {
         root.reportError(error);
-        self.errorMessage = "That didn't work. Check the folder and try again.";
+        errorMessage = "That didn't work. Check the folder and try again.";
+      }
+      // The user may have cancelled this prompt and opened another meanwhile.
+      if (options !== self.options) {
+        return;
       }
       self.isSubmitting = false;
-      if (self.errorMessage === null) {
+      self.errorMessage = errorMessage;
+      if (errorMessage === null) {
         self.finishPrompt(true);
         root.navigation.closeScreen('Prompt');
       }

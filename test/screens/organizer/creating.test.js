@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {expectWarnings} from '../../support/console_output';
 import {
+  advanceTime,
   enterText,
   performAction,
   pressButton,
@@ -8,6 +9,7 @@ import {
 } from '../../support/interactions';
 import {listSheetNames} from '../../support/library_pane';
 import {
+  delayFileCalls,
   failFileCalls,
   getAlertText,
   getLastToast,
@@ -86,6 +88,19 @@ describe('New sheet', () => {
     await createItem('New sheet', 'Two');
 
     expect(readLibrary(app)).toEqual({...FILES, 'Novel/Two.md': ''});
+  });
+
+  it('is not confirmed by the late result of a cancelled prompt', async () => {
+    const app = await renderApp({files: FILES});
+    delayFileCalls(app, 'createFile', 2000);
+    await createItem('New sheet', 'First');
+    await pressButton('Cancel');
+    await pressButton('New sheet');
+    await enterText('Name', 'Second');
+
+    await advanceTime(3000);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Second');
   });
 
   it('keeps the typed name when the file cannot be created', async () => {
