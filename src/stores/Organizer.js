@@ -24,6 +24,10 @@ import {renameTag} from './organizing/tag_renaming';
 // Quick work finishes without a flash of the progress dialog.
 const PROGRESS_DELAY_MS = 400;
 
+function getDestinationPath(path, groupPath) {
+  return joinPath(groupPath, getFileName(path));
+}
+
 // Creates, renames, moves and deletes sheets, groups and tags.
 const Organizer = LibraryScoped.named('Organizer')
   // The latest task that was slow enough to show.
@@ -159,22 +163,26 @@ const Organizer = LibraryScoped.named('Organizer')
         root.navigation.openScreen('Move', {path});
       },
 
-      // Resolves to a message for the Move screen, or closes it and moves.
-      moveToGroup: flow(function* (path, groupPath) {
-        const toPath = joinPath(groupPath, getFileName(path));
+      // Resolves to the message that says why groupPath is refused, or to null.
+      async checkDestination(path, groupPath) {
         try {
-          const problem = yield findMoveProblem(root, path, toPath);
-          if (problem !== null) {
-            return problem;
-          }
+          return await findMoveProblem(
+            root,
+            path,
+            getDestinationPath(path, groupPath),
+          );
         } catch (error) {
           root.reportError(error);
           return "Couldn't open this group";
         }
-        root.navigation.closeScreen('Move');
-        runOperation(() => moveItem(root, path, toPath), 'move', path);
-        return null;
-      }),
+      },
+
+      moveToGroup: (path, groupPath) =>
+        runOperation(
+          () => moveItem(root, path, getDestinationPath(path, groupPath)),
+          'move',
+          path,
+        ),
 
       confirmDelete: path =>
         runOperation(() => confirmAndDelete(root, path), 'delete', path),

@@ -49,7 +49,7 @@ function GroupRow({group, isCurrent, isSelected, onPress}) {
 }
 
 // Chooses the group that the sheet or group at `path` moves to.
-function MoveScreen({route}) {
+function MoveScreen({navigation, route}) {
   const {path} = route.params;
   const {catalog, library, organizer} = useStore();
   const currentPath = getParentPath(path);
@@ -76,8 +76,14 @@ function MoveScreen({route}) {
 
   async function submitGroup() {
     setIsChecking(true);
-    setProblem(await organizer.moveToGroup(path, selectedPath));
+    const newProblem = await organizer.checkDestination(path, selectedPath);
+    setProblem(newProblem);
     setIsChecking(false);
+    // The user may have cancelled during a slow check.
+    if (newProblem === null && navigation.isFocused()) {
+      navigation.goBack();
+      organizer.moveToGroup(path, selectedPath);
+    }
   }
 
   const renderGroup = ({item, index}) => (

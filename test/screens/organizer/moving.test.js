@@ -1,11 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {expectWarnings} from '../../support/console_output';
 import {
+  advanceTime,
   enterText,
   pressButton,
   selectMenuItem,
 } from '../../support/interactions';
 import {
+  delayFileCalls,
   failFileCalls,
   getAlertText,
   getLastToast,
@@ -51,6 +53,19 @@ describe('moving a sheet', () => {
     await moveItem('N', 'b');
 
     expect(getAlertText()).toBe('A sheet with this name exists');
+    expect(readLibrary(app)).toEqual(files);
+  });
+
+  it('moves nothing when cancelled while the group is being checked', async () => {
+    const files = {'N.md': 'n', 'a/M.md': ''};
+    const app = await renderApp({files});
+    delayFileCalls(app, 'listDirectory', 2000);
+    await moveItem('N', 'a');
+    app.libraryFiles.setInterceptor(null);
+
+    await pressButton('Cancel');
+    await advanceTime(3000);
+
     expect(readLibrary(app)).toEqual(files);
   });
 
