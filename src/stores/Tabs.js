@@ -30,7 +30,10 @@ const Tabs = LibraryScoped.named('Tabs')
     const {libraryFiles, toasts} = getEnv(self);
 
     function* addTab(path) {
-      const storedState = yield findEditorState(self.scope, path);
+      // A sheet opens without its stored state when that cannot be read.
+      const storedState = yield findEditorState(self.scope, path).catch(
+        root.reportError,
+      );
       const existingTab = self.findTab(path);
       if (existingTab !== null) {
         return existingTab;

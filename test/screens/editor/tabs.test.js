@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {expectWarnings} from '../../support/console_output';
 import {
   advanceTime,
   performAction,
@@ -7,6 +8,7 @@ import {
   selectMenuItem,
   TABLET_WINDOW,
 } from '../../support/interactions';
+import {injectSqlFailures} from '../../support/organizing';
 import {renderApp} from '../../support/render_app';
 
 const FILES = {'One.md': 'first text', 'Two.md': 'second text'};
@@ -82,6 +84,19 @@ it("restores a sheet's selection, position, folds and view at launch", async () 
   expect(
     app.editorPage.getLastMessage('openDocument').editorState,
   ).toMatchObject({...position, view: 'raw'});
+});
+
+it('opens a sheet whose stored editor state cannot be read', async () => {
+  expectWarnings();
+  const app = await renderApp({
+    files: FILES,
+    prepareServices: services =>
+      injectSqlFailures(services, {pattern: /FROM editor_states/}),
+  });
+
+  await app.openSheet('One');
+
+  expect(app.editorPage.getText()).toBe('first text');
 });
 
 it('lists the open sheets on a phone', async () => {
