@@ -1,8 +1,8 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
-import {findLibraryId, saveLibrary, updateRootUri} from '../database/libraries';
-import {listPendingPaths} from '../database/pending_writes';
+import {findLibraryId, saveLibrary} from '../database/libraries';
 import {FolderAccess, UnsupportedDirectory} from '../files/errors';
 import {SessionRegistry} from '../files/saving/session_registry';
+import {confirmLibraryChange, reconnectMovedLibrary} from './library_switching';
 
 // Stored outside the database, so that the sheets open even if that does not.
 const LOCATION_FLAG = 'libraryLocation';
@@ -40,14 +40,29 @@ const Library = types
   }))
   .actions(self => {
     const root = getRoot(self);
-    const {libraryFiles, directoryPicker, dialogs, flagStorage} = getEnv(self);
+    const {libraryFiles, directoryPicker, flagStorage} = getEnv(self);
     const getScopedStores = () => root.stores.filter(store => store.openScope);
+
+    // Resolves to the library's id. A full disk must not keep a library that is
+    // already in the database from opening.
+    async function storeLocation(location) {
+      try {
+        await flagStorage.setItem(LOCATION_FLAG, JSON.stringify(location));
+        return await saveLibrary(root.database, location);
+      } catch (error) {
+        const libraryId = await findLibraryId(root.database, location.rootUri);
+        if (libraryId === null) {
+          throw error;
+        }
+        root.reportError(error);
+        return libraryId;
+      }
+    }
 
     function* openLocation(location) {
       const {bookmark} = yield libraryFiles.openLibrary(location);
       self.location = {...location, bookmark};
-      yield flagStorage.setItem(LOCATION_FLAG, JSON.stringify(self.location));
-      const libraryId = yield saveLibrary(root.database, self.location);
+      const libraryId = yield storeLocation(self.location);
       self.scope = {database: root.database, libraryId};
       self.sessions = new SessionRegistry({
         libraryFiles,
@@ -64,38 +79,6 @@ const Library = types
       self.problem = null;
       self.isOpen = true;
       root.tabs.recoverUnsavedText().catch(root.reportError);
-    }
-
-    // A directory that was moved or renamed has another rootUri.
-    function* reconnectMovedLibrary({rootUri, name}) {
-      const {database} = root;
-      const libraryId = yield findLibraryId(database, self.location.rootUri);
-      if (
-        libraryId === null ||
-        (yield findLibraryId(database, rootUri)) !== null
-      ) {
-        return;
-      }
-      const lostScope = {database, libraryId};
-      if (name !== self.name) {
-        const unsavedPaths = yield listPendingPaths(lostScope, {
-          isWritten: false,
-        });
-        const keptData =
-          unsavedPaths.length > 0 ? 'unsaved text, versions' : 'versions';
-        const answer = yield dialogs.showDialog({
-          title: `Is this the folder that was called “${self.name}”?`,
-          message: `If so, its ${keptData} and goals come with it.`,
-          buttons: [
-            {id: 'different', label: 'A Different Folder', style: 'cancel'},
-            {id: 'same', label: 'The Same Folder', style: 'default'},
-          ],
-        });
-        if (answer !== 'same') {
-          return;
-        }
-      }
-      yield updateRootUri(lostScope, rootUri);
     }
 
     function* runOpening(steps) {
@@ -120,15 +103,17 @@ const Library = types
     }
 
     function* pickAndOpenLocation() {
+      if (self.isOpen && !(yield confirmLibraryChange(root))) {
+        return;
+      }
       const location = yield directoryPicker.pickDirectory();
       if (location === null) {
         return;
       }
       if (self.isOpen) {
-        yield self.sessions.saveSessions();
         yield self.closeLibrary();
       } else if (self.location !== null) {
-        yield* reconnectMovedLibrary(location);
+        yield reconnectMovedLibrary(root, location);
       }
       yield* openLocation(location);
     }

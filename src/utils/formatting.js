@@ -1,4 +1,7 @@
 import dayjs from 'dayjs';
+import {removeSheetExtension} from './paths';
+
+const MAX_LISTED_PATH_COUNT = 5;
 
 const numberFormat = new Intl.NumberFormat('en');
 
@@ -45,4 +48,17 @@ export function formatDay(time) {
 // "Novel › Part One"; the root group has the library's name.
 export function formatGroupPath(groupPath, libraryName) {
   return groupPath === '' ? libraryName : groupPath.split('/').join(' › ');
+}
+
+// A bulleted list of the first sheet paths, for the message of a dialog.
+export function formatPathList(paths) {
+  const lines = [...paths]
+    .sort()
+    .slice(0, MAX_LISTED_PATH_COUNT)
+    .map(path => `• ${removeSheetExtension(path)}`);
+  const otherCount = paths.length - lines.length;
+  return [
+    ...lines,
+    ...(otherCount > 0 ? [`and ${formatNumber(otherCount)} more`] : []),
+  ].join('\n');
 }

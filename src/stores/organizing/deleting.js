@@ -1,9 +1,8 @@
 import {getEnv} from 'mobx-state-tree';
 import {deleteItem, readSheetFiles} from '../../files/organizing/deletion';
 import {listContents} from '../../files/organizing/directory_contents';
-import {formatCount} from '../../utils/formatting';
+import {formatCount, formatPathList} from '../../utils/formatting';
 import {confirmAction} from '../confirmation';
-import {formatPathList} from './dialogs';
 
 // Resolves to {sheetPaths, otherLabel}. otherLabel counts what else is deleted,
 // and is '' when there is nothing.

@@ -18,7 +18,7 @@ import {
   removeSheetExtension,
 } from '../../utils/paths';
 import {CANCEL_BUTTON} from '../confirmation';
-import {applyAndReportEdits} from './dialogs';
+import {applyAndReportEdits} from './bulk_edits';
 
 // Resolves to the message that says why the item cannot take toPath, or to null.
 export async function findMoveProblem(root, fromPath, toPath) {

@@ -4,7 +4,7 @@ import {isValidTagName, normalizeTagName} from '../../markdown/tags';
 import {formatCount} from '../../utils/formatting';
 import {getComparisonKey} from '../../utils/paths';
 import {confirmAction} from '../confirmation';
-import {applyAndReportEdits} from './dialogs';
+import {applyAndReportEdits} from './bulk_edits';
 
 // Resolves to the new name, or to null for a cancellation.
 async function askForTagName(root, oldName) {

@@ -162,6 +162,45 @@ describe('a full disk', () => {
   });
 });
 
+describe('changing the library while the text is only in memory', () => {
+  async function chooseDirectoryOnFullDisk() {
+    expectWarnings();
+    const app = await renderWithSheet();
+    app.setDatabaseFull(true);
+    app.failMethods('replaceFile');
+    await app.typeAndWaitForAutosave('!');
+    await pressButton('Back');
+    await pressButton('Settings');
+    app.directoryPicker.pickDirectory.mockClear();
+    await pressButton(/^Folder/);
+    return app;
+  }
+
+  it('names the sheet whose text would be lost', async () => {
+    const app = await chooseDirectoryOnFullDisk();
+
+    expect(app.dialogs.getOpenDialog().message).toMatch(/\n• Plan$/);
+  });
+
+  it('keeps the text on Cancel', async () => {
+    const app = await chooseDirectoryOnFullDisk();
+
+    await app.answerDialog('Cancel');
+    app.repairFiles();
+    await advanceTime(5000);
+
+    expect(app.getFileText()).toBe('one!');
+  });
+
+  it('shows the picker on Change Anyway', async () => {
+    const app = await chooseDirectoryOnFullDisk();
+
+    await app.answerDialog('Change Anyway');
+
+    expect(app.directoryPicker.pickDirectory).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('lost directory access', () => {
   async function renderLostAccess() {
     const app = await renderWithSheet();

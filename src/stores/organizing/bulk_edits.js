@@ -1,22 +1,6 @@
-// The reports that organizing operations share.
 import {getEnv} from 'mobx-state-tree';
 import {applySheetEdits} from '../../files/organizing/sheet_edits';
-import {formatNumber} from '../../utils/formatting';
-import {removeSheetExtension} from '../../utils/paths';
-
-const MAX_LISTED_PATH_COUNT = 5;
-
-export function formatPathList(paths) {
-  const lines = [...paths]
-    .sort()
-    .slice(0, MAX_LISTED_PATH_COUNT)
-    .map(path => `• ${removeSheetExtension(path)}`);
-  const otherCount = paths.length - lines.length;
-  return [
-    ...lines,
-    ...(otherCount > 0 ? [`and ${formatNumber(otherCount)} more`] : []),
-  ].join('\n');
-}
+import {formatPathList} from '../../utils/formatting';
 
 // Applies `edits` with progress, names the sheets that were left out, and offers
 // to try those again. Resolves to whether nothing was left out.
