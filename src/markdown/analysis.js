@@ -4,6 +4,7 @@ import {findFrontMatter} from './front_matter';
 import {findFrontMatterTags, parseFrontMatter} from './front_matter_data';
 import {isSheetLink} from './link_resolution';
 import {findSentenceRanges} from './sentences';
+import {normalizeSourceText} from './source_text';
 import {parseNextChunk, readBlock} from './text_blocks';
 
 export {findHeading} from './headings';
@@ -87,14 +88,9 @@ function addBlock(totals, {heading}, {text, tags, links}) {
   totals.sentenceCount += findSentenceRanges(blockText).length;
 }
 
-function normalizeText(sourceText) {
-  const text = sourceText.replace(/^\ufeff/, '');
-  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
-}
-
 // Yields wherever the work can pause, and returns the analysis.
 function* runAnalysis(sourceText) {
-  const text = normalizeText(sourceText);
+  const text = normalizeSourceText(sourceText);
   const range = findFrontMatter(text);
   const yamlText = range ? text.slice(range.contentFrom, range.contentTo) : '';
 

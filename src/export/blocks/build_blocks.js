@@ -2,7 +2,11 @@ import {isTag, isText} from 'domhandler';
 import {DomUtils} from 'htmlparser2';
 import {hasClass, isHeading} from '../document/dom';
 import {getTableParts} from '../document/tables';
-import {CELL_PADDING, LIST_INDENT} from '../styles/paragraph_styles';
+import {
+  CELL_PADDING,
+  getParagraphStyles,
+  LIST_INDENT,
+} from '../styles/paragraph_styles';
 import {createListTable} from './lists';
 import {createParagraphCollector} from './paragraph_collector';
 import {createCitationRun, createImageRun, getInnerFormat} from './runs';
@@ -29,13 +33,8 @@ function addIndent(context, indent) {
 // Flattens the HTML tree into the paragraphs and tables that Word and RTF share.
 // A `context` is what a node inherits: `styleId` (null for body text), `indent`,
 // `width`, `alignment`, `format`, `listDepth`, and `isNested` in a cell or note.
-function createBlockBuilder({
-  imagesByElement,
-  style,
-  paragraphStyles,
-  layout,
-  listTable,
-}) {
+function createBlockBuilder(options) {
+  const {imagesByElement, style, paragraphStyles, layout, listTable} = options;
   const collector = createParagraphCollector(style);
 
   function visitChildren(element, context) {
@@ -75,19 +74,12 @@ function createBlockBuilder({
   }
 
   function buildCell(cell, width, isHeader) {
-    const builder = createBlockBuilder({
-      imagesByElement,
-      style,
-      paragraphStyles,
-      layout,
-      listTable,
-    });
     const context = createContext({
       styleId: isHeader ? 'TableHeading' : 'TableText',
       width: Math.max(width - 2 * CELL_PADDING.horizontal, 1),
       isNested: true,
     });
-    return builder.buildNestedBlocks(cell, context);
+    return createBlockBuilder(options).buildNestedBlocks(cell, context);
   }
 
   function visitTable(element, context) {
@@ -232,14 +224,10 @@ function createContext(values) {
   return {styleId: null, indent: 0, format: {}, listDepth: 0, ...values};
 }
 
-// Resolves to {blocks, notes, lists}. `notes` holds the blocks of each footnote.
-export async function buildBlocks({
-  content,
-  style,
-  paragraphStyles,
-  layout,
-  task,
-}) {
+// Resolves to {blocks, notes, lists, paragraphStyles}. `notes` holds the blocks of
+// each footnote.
+export async function buildBlocks({content, style, layout}, task) {
+  const paragraphStyles = getParagraphStyles(style);
   const listTable = createListTable();
   const {imagesByElement} = content;
   const options = {imagesByElement, style, paragraphStyles, layout, listTable};
@@ -260,5 +248,10 @@ export async function buildBlocks({
   const notes = content.notes.map(note =>
     createBlockBuilder(options).buildNestedBlocks(note, noteContext),
   );
-  return {blocks: collector.blocks, notes, lists: listTable.lists};
+  return {
+    blocks: collector.blocks,
+    notes,
+    lists: listTable.lists,
+    paragraphStyles,
+  };
 }

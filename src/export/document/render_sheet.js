@@ -1,5 +1,6 @@
 import {DomHandler, Parser} from 'htmlparser2';
 import {createMarkdownIt} from '../../markdown/markdown_it';
+import {normalizeSourceText} from '../../markdown/source_text';
 import {removeIllegalCharacters} from '../characters';
 import {createElement} from './dom';
 import {sanitizeBlockHtml, sanitizeInlineHtml} from './sanitizer';
@@ -10,8 +11,6 @@ const SLICE_LENGTH = 4000;
 const TOKEN_LENGTH = 10;
 const IMAGE_LENGTH = 1500;
 const IMAGE_START_PATTERN = /!\[|<img/g;
-// Decoding removes one BOM. A second would hide the front matter's opening fence.
-const LEADING_BOM_PATTERN = /^\ufeff/;
 
 // Blocks are parsed at once, because any of them may define a link or a note.
 // Inline content, which is most of the work, is then parsed a slice at a time.
@@ -128,7 +127,7 @@ async function buildTree(slices, environment, task) {
 export async function renderSheet({text, maxLength = Infinity, task}) {
   const environment = {};
   const {bodyTokens, noteTokensByLabel} = separateNotes(
-    blockParser.parse(text.replace(LEADING_BOM_PATTERN, ''), environment),
+    blockParser.parse(normalizeSourceText(text), environment),
   );
   const {slices, length, isTruncated} = splitTokens(bodyTokens, maxLength);
   const root = await buildTree(slices, environment, task);

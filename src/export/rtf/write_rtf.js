@@ -5,7 +5,6 @@ import {
   getPageNumberDistance,
   getPageNumberPrefix,
 } from '../styles/page_layout';
-import {getParagraphStyles} from '../styles/paragraph_styles';
 import {createContentWriter, formatField} from './content';
 import {createFormatter, escapeRtf} from './formatting';
 import {formatListTables} from './list_tables';
@@ -33,15 +32,12 @@ function formatPageSetup({width, height, margins}) {
 }
 
 // Resolves to the bytes of an .rtf file, all of them ASCII.
-export async function writeRtf({content, title, style, layout, task}) {
-  const paragraphStyles = getParagraphStyles(style);
-  const {blocks, notes, lists} = await buildBlocks({
-    content,
-    style,
-    paragraphStyles,
-    layout,
-    task: task.createSubtask(0, 0.2),
-  });
+export async function writeRtf(input) {
+  const {title, style, layout, task} = input;
+  const {blocks, notes, lists, paragraphStyles} = await buildBlocks(
+    input,
+    task.createSubtask(0, 0.2),
+  );
   const formatter = createFormatter();
   const {formatStyle, formatBlock} = createContentWriter({
     style,

@@ -4,7 +4,6 @@ import {
   getPageNumberDistance,
   getPageNumberPrefix,
 } from '../styles/page_layout';
-import {getParagraphStyles} from '../styles/paragraph_styles';
 import {
   createContentWriter,
   createFieldRuns,
@@ -69,15 +68,12 @@ function createSeparatorNote({id, type}) {
 }
 
 // Resolves to the bytes of a .docx file.
-export async function writeWord({content, title, style, layout, task}) {
-  const paragraphStyles = getParagraphStyles(style);
-  const {blocks, notes, lists} = await buildBlocks({
-    content,
-    style,
-    paragraphStyles,
-    layout,
-    task: task.createSubtask(0, 0.1),
-  });
+export async function writeWord(input) {
+  const {title, style, layout, task} = input;
+  const {blocks, notes, lists, paragraphStyles} = await buildBlocks(
+    input,
+    task.createSubtask(0, 0.1),
+  );
   const wordPackage = createWordPackage();
   const documentRelationships = wordPackage.openRelationships('document');
   const noteRelationships = wordPackage.openRelationships('footnotes');
