@@ -1,9 +1,10 @@
-import {DomHandler, Parser} from 'htmlparser2';
+import {Parser} from 'htmlparser2';
 import {createMarkdownIt} from '../../markdown/markdown_it';
 import {normalizeSourceText} from '../../markdown/source_text';
 import {removeIllegalCharacters} from '../characters';
 import {createElement} from './dom';
 import {sanitizeBlockHtml, sanitizeInlineHtml} from './sanitizer';
+import {DepthLimitedHandler} from './tree_handler';
 
 const BLOCK_RULE_NAMES = ['normalize', 'block', 'table_rows'];
 const SLICE_LENGTH = 4000;
@@ -110,7 +111,7 @@ function renderTokens(tokens, environment) {
 
 // Parsing the HTML again closes every element that a sheet leaves open.
 async function buildTree(slices, environment, task) {
-  const handler = new DomHandler();
+  const handler = new DepthLimitedHandler();
   const htmlParser = new Parser(handler);
   await task.visitItems(slices, tokens =>
     htmlParser.write(
