@@ -12,26 +12,48 @@ function getLetterKey(text) {
   return getComparisonKey(text).replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-function filterHeadings(headings, text, getKey) {
-  const key = getKey(text);
-  return key === '' ? [] : headings.filter(item => getKey(item.text) === key);
+// Returns a function from a text to the headings that have the same key.
+function createHeadingLookup(headings, getKey) {
+  const headingsByKey = new Map();
+  for (const heading of headings) {
+    const key = getKey(heading.text);
+    if (!headingsByKey.has(key)) {
+      headingsByKey.set(key, []);
+    }
+    headingsByKey.get(key).push(heading);
+  }
+  headingsByKey.delete('');
+  return text => headingsByKey.get(getKey(text)) ?? [];
 }
 
-// Accepts a heading's text, its anchor (`the-plan`, and `the-plan-1` for the
-// second of that name), or a `Parent#Child` path. Returns null if none matches.
+// Returns a function that finds the element of `headings`, or null, for a heading's
+// text or its anchor: `the-plan`, and `the-plan-1` for the second of that name.
+export function createHeadingFinder(headings) {
+  const listByText = createHeadingLookup(headings, getComparisonKey);
+  const listBySlug = createHeadingLookup(headings, getSlug);
+  const listByLetters = createHeadingLookup(headings, getLetterKey);
+
+  return function findByText(text) {
+    const [, baseSlug = '', repeatIndex] = /^(.*)-(\d+)$/.exec(text) ?? [];
+    return (
+      listByText(text)[0] ??
+      listBySlug(text)[0] ??
+      listBySlug(baseSlug)[repeatIndex] ??
+      listByLetters(text)[0] ??
+      null
+    );
+  };
+}
+
+// Also accepts a `Parent#Child` path. A `^id` names a block, which is no heading.
 export function findHeading(headings, headingText) {
   if (!headingText || headingText.startsWith('^')) {
     return null;
   }
-  const [, baseSlug = '', repeatIndex] = /^(.*)-(\d+)$/.exec(headingText) ?? [];
-  const heading =
-    filterHeadings(headings, headingText, getComparisonKey)[0] ??
-    filterHeadings(headings, headingText, getSlug)[0] ??
-    filterHeadings(headings, baseSlug, getSlug)[repeatIndex] ??
-    filterHeadings(headings, headingText, getLetterKey)[0];
+  const heading = createHeadingFinder(headings)(headingText);
   const separatorIndex = headingText.indexOf('#');
   if (heading || separatorIndex < 0) {
-    return heading ?? null;
+    return heading;
   }
   const parent = findHeading(headings, headingText.slice(0, separatorIndex));
   return findHeading(

@@ -1,31 +1,31 @@
 import {DomUtils} from 'htmlparser2';
+import {createHeadingFinder} from '../../markdown/headings';
 import {isExternalUrlAllowed} from '../../markdown/link_resolution';
 import {decodeUrlPart} from '../../markdown/urls';
-import {getComparisonKey} from '../../utils/paths';
+import {getCitation} from './footnotes';
 import {normalizeUrl} from './render_sheet';
 
-// Equal for a heading and for any usual slug of it.
-function getFragmentKey(text) {
-  return getComparisonKey(text).replace(/[^\p{L}\p{N}]/gu, '');
+function getHeadingText(heading) {
+  return DomUtils.textContent(
+    heading.children.filter(child => !getCitation(child)),
+  );
 }
 
 // Keeps external links with an allowed scheme and links to one of `headings`,
 // which have ids. Any other link would be dead or unsafe outside the library,
 // and keeps only its text.
 export function resolveLinks(links, headings) {
-  const headingIds = new Map(
-    headings
-      .map(heading => [
-        getFragmentKey(DomUtils.textContent(heading)),
-        heading.attribs.id,
-      ])
-      .reverse(),
+  const findHeading = createHeadingFinder(
+    headings.map(heading => ({
+      id: heading.attribs.id,
+      text: getHeadingText(heading),
+    })),
   );
 
   function resolveUrl(url) {
     if (url.startsWith('#')) {
-      const headingId = headingIds.get(getFragmentKey(decodeUrlPart(url)));
-      return headingId ? `#${headingId}` : null;
+      const heading = findHeading(decodeUrlPart(url.slice(1)));
+      return heading ? `#${heading.id}` : null;
     }
     return isExternalUrlAllowed(url) ? normalizeUrl(url) : null;
   }

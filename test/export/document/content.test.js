@@ -100,6 +100,14 @@ describe('links', () => {
       '<h1 id="heading_1">Café Notes</h1><p><a href="#heading_1">a</a></p>',
     );
   });
+
+  it.each([
+    ['a repeated name', '# Notes\n# Notes\n[a](#notes-1)'],
+    ['a footnote', '# One\n# Two[^1]\n[a](#two)\n\n[^1]: b'],
+    ['a vowel sign that tells it from another', '# कल\n# काल\n[a](#काल)'],
+  ])('points a fragment at a heading with %s', async (description, text) => {
+    expect(await exportHtmlBody(text)).toContain('<a href="#heading_2">a</a>');
+  });
 });
 
 describe('chapters', () => {
