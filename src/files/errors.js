@@ -1,4 +1,4 @@
-// The failures of LibraryFiles and the pickers that callers tell apart. Any other
+// The failures of LibraryFiles and the pickers that callers distinguish. Any other
 // failure is a plain Error, and the operation may succeed when retried.
 
 // The library's root directory is gone, or access to it is refused.
@@ -24,7 +24,7 @@ export class FileTooLarge extends Error {
   name = 'FileTooLarge';
 
   constructor({path, size, maxSize}) {
-    super(`readFile refused: path=${path} size=${size} maxSize=${maxSize}`);
+    super(`File exceeds maxSize: path=${path} size=${size} maxSize=${maxSize}`);
     this.size = size;
     this.maxSize = maxSize;
   }

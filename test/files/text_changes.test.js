@@ -4,7 +4,7 @@ import {computeChanges} from '../../src/files/text_changes';
 
 const PROPERTY_OPTIONS = {seed: 5, numRuns: 1000};
 
-const text = fc.string({
+const textArbitrary = fc.string({
   unit: fc.constantFrom(...'ab\n😀😁🈀', 'one\n', 'two\n', 'three\n'),
   maxLength: 30,
   size: 'max',
@@ -35,28 +35,30 @@ it('leaves the lines between 1,000 scattered changes untouched', () => {
 
 it('gives changes that lead from any text to any other', () => {
   fc.assert(
-    fc.property(text, text, (oldText, newText) => {
+    fc.property(textArbitrary, textArbitrary, (oldText, newText) => {
       const changes = computeChanges(oldText, newText);
-      const doc = Text.of(oldText.split('\n'));
+      const oldDocument = Text.of(oldText.split('\n'));
 
-      expect(ChangeSet.of(changes, doc.length).apply(doc).toString()).toBe(
-        newText,
-      );
+      expect(
+        ChangeSet.of(changes, oldDocument.length).apply(oldDocument).toString(),
+      ).toBe(newText);
     }),
     PROPERTY_OPTIONS,
   );
 });
 
-it('never cuts a surrogate pair', () => {
+it('never splits a surrogate pair', () => {
   fc.assert(
-    fc.property(text, text, (oldText, newText) => {
-      const pieces = computeChanges(oldText, newText).flatMap(change => [
+    fc.property(textArbitrary, textArbitrary, (oldText, newText) => {
+      const substrings = computeChanges(oldText, newText).flatMap(change => [
         oldText.slice(0, change.from),
         oldText.slice(change.to),
         change.insert,
       ]);
 
-      expect(pieces.filter(piece => !piece.isWellFormed())).toEqual([]);
+      expect(substrings.filter(substring => !substring.isWellFormed())).toEqual(
+        [],
+      );
     }),
     PROPERTY_OPTIONS,
   );

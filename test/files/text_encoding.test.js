@@ -19,7 +19,7 @@ const ENCODERS = {
   'UTF-16BE': text => Buffer.from(`\uFEFF${text}`, 'utf16le').swap16(),
 };
 
-const rawText = fc.string({
+const rawTextArbitrary = fc.string({
   unit: fc.constantFrom(...'a é猫😀\n\r\u2028\uFEFF', '\r\n'),
   maxLength: 40,
 });
@@ -69,7 +69,7 @@ describe('decodeSheet', () => {
 describe('encodeSheet', () => {
   it.each(Object.keys(ENCODERS))('reproduces any file in %s', name => {
     fc.assert(
-      fc.property(rawText, content => {
+      fc.property(rawTextArbitrary, content => {
         const bytes = createBytes(ENCODERS[name](content));
         const {text, format} = decodeSheet(bytes);
 
@@ -80,21 +80,33 @@ describe('encodeSheet', () => {
   });
 
   it('writes bytes that read back as the edited text', () => {
-    const createText = (...units) =>
+    const createTextArbitrary = (...units) =>
       fc.string({unit: fc.constantFrom(...units)});
-    const content = createText('a', '\n', '\r', '\r\n');
-    const edit = fc.tuple(fc.nat(), fc.nat(), createText('b', '\n'));
+    const contentArbitrary = createTextArbitrary('a', '\n', '\r', '\r\n');
+    const editArbitrary = fc.tuple(
+      fc.nat(),
+      fc.nat(),
+      createTextArbitrary('b', '\n'),
+    );
     fc.assert(
-      fc.property(content, edit, (original, [start, length, insert]) => {
-        const bytes = createBytes(original);
-        const textLength = decodeSheet(bytes).text.length;
-        const from = start % (textLength + 1);
-        const to = Math.min(textLength, from + (length % 3));
+      fc.property(
+        contentArbitrary,
+        editArbitrary,
+        (original, [start, length, insert]) => {
+          const bytes = createBytes(original);
+          const textLength = decodeSheet(bytes).text.length;
+          const from = start % (textLength + 1);
+          const to = Math.min(textLength, from + (length % 3));
 
-        const {editedText, editedBytes} = applyEdit(bytes, {from, to, insert});
+          const {editedText, editedBytes} = applyEdit(bytes, {
+            from,
+            to,
+            insert,
+          });
 
-        expect(decodeSheet(editedBytes).text).toBe(editedText);
-      }),
+          expect(decodeSheet(editedBytes).text).toBe(editedText);
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });

@@ -1,4 +1,4 @@
-// A line diff whose cost stays near linear on a novel: lines that occur once in
+// A line diff whose cost stays near linear on a long text: lines that occur once in
 // each text align the two, and only the ranges between them are diffed.
 import {diffArrays} from 'diff';
 

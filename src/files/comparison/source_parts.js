@@ -10,7 +10,7 @@ function getNodeMark(nodeName) {
   return STRONG_NODE_PATTERN.test(nodeName) ? 'strong' : null;
 }
 
-// Cuts Markdown source into parts {text, mark}, so that a preview can dim the
+// Splits Markdown source into parts {text, mark}, so that a preview can dim the
 // 'markup' and embolden what is 'strong'. Other text has a null mark.
 export function listSourceParts(sourceText) {
   const marks = Array(sourceText.length).fill(null);

@@ -1,4 +1,4 @@
-// Cuts texts into rows that are short enough for a virtualized list. A row is
+// Splits texts into rows that are short enough for a virtualized list. A row is
 // {key, kind, oldText, newText}, where kind is 'same', 'changed' or 'collapsed'.
 // Joined, the rows' texts are the two whole texts.
 import {diffLines, splitLines} from './line_diff';
@@ -10,7 +10,7 @@ const MIN_COLLAPSED_LENGTH = 300;
 // A longer line is a paragraph of its own, and no context for its neighbor.
 const MAX_CONTEXT_LINE_LENGTH = 160;
 
-// Prefers the end of a line, then of a word, and never cuts a surrogate pair.
+// Prefers the end of a line, then of a word, and never splits a surrogate pair.
 function findRowLength(remainingText) {
   const lineEnd = remainingText.indexOf('\n', TARGET_ROW_LENGTH) + 1;
   if (lineEnd > 0) {
@@ -26,25 +26,25 @@ function findRowLength(remainingText) {
 }
 
 function splitText(text) {
-  const pieces = [];
+  const chunks = [];
   let offset = 0;
   while (offset < text.length) {
     const length = findRowLength(text.slice(offset, offset + MAX_ROW_LENGTH));
-    pieces.push(text.slice(offset, offset + length));
+    chunks.push(text.slice(offset, offset + length));
     offset += length;
   }
-  return pieces;
+  return chunks;
 }
 
 function createRows(oldText, newText, keyPrefix) {
-  const oldPieces = splitText(oldText);
-  const newPieces = splitText(newText);
-  const length = Math.max(oldPieces.length, newPieces.length);
+  const oldChunks = splitText(oldText);
+  const newChunks = splitText(newText);
+  const length = Math.max(oldChunks.length, newChunks.length);
   return Array.from({length}, (_value, index) => ({
     key: `${keyPrefix}:${index}`,
-    kind: oldPieces[index] === newPieces[index] ? 'same' : 'changed',
-    oldText: oldPieces[index] ?? '',
-    newText: newPieces[index] ?? '',
+    kind: oldChunks[index] === newChunks[index] ? 'same' : 'changed',
+    oldText: oldChunks[index] ?? '',
+    newText: newChunks[index] ?? '',
   }));
 }
 

@@ -9,7 +9,7 @@ import {createDirectories, createNumberedFile} from '../file_names';
 
 const MAX_BASE_NAME_LENGTH = 50;
 
-// Refused by some file system that a synced library may reach.
+// Invalid on at least one file system that a library may be synced to.
 const UNPORTABLE_CHARACTER_PATTERN = /[\\/:*?"<>|\p{Cc}]/gu;
 
 function getPortableBaseName(fileName) {

@@ -1,7 +1,7 @@
 import {getParentPath} from '../../utils/paths';
 
 // A listing may predate a change that the app made while the scan ran, so each
-// scan leaves alone the paths that were recorded since it began.
+// scan skips the paths that were recorded since it began.
 export function createChangeLog() {
   const activeLogs = new Set();
 

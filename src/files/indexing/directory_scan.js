@@ -29,7 +29,8 @@ function hasSheetChanged(sheet, entry, retriesUnreadable) {
 
 // Adds and updates the rows below `rootPath` from directory listings; it reads no
 // file. A full scan enters every directory, any other only those that are new.
-// Returns the names in each directory that could be listed, and what went wrong.
+// Resolves to {listings, exceededLimits, errors}; `listings` maps each directory
+// that could be listed to the names in it.
 export async function scanDirectories(context, {rootPath, isFullScan}) {
   const {index, indexer, files, isRecorded, yieldIfDue, onChange} = context;
   const limitListing = pLimit(LISTING_CONCURRENCY);

@@ -10,17 +10,17 @@ import {createTimedFiles} from './timed_files';
 
 // Each publication re-sorts the visible list, so a scan publishes at intervals.
 // They grow with the library, which keeps the time of a scan linear in its size.
-const MIN_PUBLISH_INTERVAL = 500;
-const PUBLISH_INTERVAL_PER_SHEET = 0.2;
+const MIN_PUBLISH_INTERVAL_MS = 500;
+const PUBLISH_INTERVAL_MS_PER_SHEET = 0.2;
 
 function getPublishInterval(sheetCount) {
   return Math.max(
-    MIN_PUBLISH_INTERVAL,
-    sheetCount * PUBLISH_INTERVAL_PER_SHEET,
+    MIN_PUBLISH_INTERVAL_MS,
+    sheetCount * PUBLISH_INTERVAL_MS_PER_SHEET,
   );
 }
 
-// Keeps the index of one library in step with its files. `onPublish(state)` is
+// Keeps the index of one library in sync with its files. `onPublish(state)` is
 // called when rows or the scan's state have changed. Its own failures go to
 // `onError` and reject nothing.
 export function createLibraryIndex({
@@ -86,7 +86,9 @@ export function createLibraryIndex({
       };
       const result = await scanDirectories(context, options);
       await pruneMissingPaths(context, result.listings);
-      result.errors.slice(0, 1).forEach(reportError);
+      if (result.errors.length > 0) {
+        reportError(result.errors[0]);
+      }
       return result;
     });
   }
@@ -169,9 +171,8 @@ export function createLibraryIndex({
     },
 
     async scanLibrary() {
-      await ((await requestListing())
-        ? indexPendingSheets()
-        : publishChanges());
+      const isListed = await requestListing();
+      await (isListed ? indexPendingSheets() : publishChanges());
     },
 
     async recordSheet(file) {

@@ -124,7 +124,7 @@ function toSourceMatch({path, foldedRanges}) {
   };
 }
 
-// The best `{path, ranges}` for `query`: literal matches, or else near misses.
+// The best `{path, ranges}` for `query`: literal matches, or else fuzzy ones.
 export function matchNames(nameTable, query) {
   const terms = parseQueryTerms(query);
   if (terms.length === 0) {
@@ -138,9 +138,9 @@ export function matchNames(nameTable, query) {
     }));
   }
   const typoMatches = findNamesWithTypos(nameTable, terms);
-  const nearMatches =
+  const fuzzyMatches =
     typoMatches.length > 0
       ? typoMatches
       : findNamesWithSubsequence(nameTable, terms);
-  return nearMatches.slice(0, MAX_NAME_MATCH_COUNT).map(toSourceMatch);
+  return fuzzyMatches.slice(0, MAX_NAME_MATCH_COUNT).map(toSourceMatch);
 }

@@ -6,7 +6,7 @@ const REMOVAL_BATCH_SIZE = 50;
 const PATHS_PER_STEP = 1000;
 
 // The nearest listed ancestor of `path`, if its listing lacks the next segment.
-function findDirectoryLacking(listings, path) {
+function findAncestorOfMissingPath(listings, path) {
   let childPath = path;
   while (childPath !== '') {
     const directoryPath = getParentPath(childPath);
@@ -45,14 +45,14 @@ async function findMissingPaths({index, files, yieldIfDue}, listings) {
     if (pathIndex % PATHS_PER_STEP === 0) {
       await yieldIfDue();
     }
-    const directoryPath = findDirectoryLacking(listings, path);
+    const directoryPath = findAncestorOfMissingPath(listings, path);
     if (directoryPath === null) {
       continue;
     }
     if (!secondListings.has(directoryPath)) {
       secondListings.set(directoryPath, await listNames(files, directoryPath));
     }
-    if (findDirectoryLacking(secondListings, path) !== null) {
+    if (findAncestorOfMissingPath(secondListings, path) !== null) {
       missingPaths.push(path);
     }
   }

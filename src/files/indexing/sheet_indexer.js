@@ -30,8 +30,8 @@ function isIndexed(sheet, {bytes, modifiedAt}) {
   );
 }
 
-// Fills in the rows whose status is pending. Whoever works on a sheet holds its
-// claim, and a result counts only if no later change has replaced that claim.
+// Fills in the rows whose status is pending. The task that indexes a sheet holds
+// its claim, and its result applies only if no later change has replaced it.
 export function createSheetIndexer({index, files, yieldIfDue, onChange}) {
   const claims = new Map();
   const workers = new Set();

@@ -1,9 +1,9 @@
 import pTimeout from 'p-timeout';
 
-export const FILE_CALL_TIMEOUT = 30 * 1000;
+export const FILE_CALL_TIMEOUT_MS = 30 * 1000;
 
 // The calls that a scan makes on `libraryFiles`. Each rejects after
-// FILE_CALL_TIMEOUT milliseconds, and all of them reject once `closeFiles` is called.
+// FILE_CALL_TIMEOUT_MS, and all of them reject once `closeFiles` is called.
 export function createTimedFiles(libraryFiles) {
   const cancellations = new Set();
   let isClosed = false;
@@ -17,8 +17,8 @@ export function createTimedFiles(libraryFiles) {
         return;
       }
       const call = pTimeout(libraryFiles[methodName](path, options), {
-        milliseconds: FILE_CALL_TIMEOUT,
-        message: `${methodName} timed out: path=${path} timeout=${FILE_CALL_TIMEOUT}`,
+        milliseconds: FILE_CALL_TIMEOUT_MS,
+        message: `${methodName} timed out: path=${path} timeout=${FILE_CALL_TIMEOUT_MS}`,
       });
       const cancelCall = () => {
         call.clear();

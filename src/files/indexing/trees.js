@@ -70,7 +70,7 @@ export function buildTagTree(sheets) {
   // A branch holds a node while the tree is being built.
   const rootBranch = {node: {depth: -1, children: []}, branches: new Map()};
   const allBranches = [];
-  const lineagesByTag = new Map();
+  const branchChainsByTag = new Map();
 
   function findOrAddBranch(parentBranch, name) {
     const nameKey = getComparisonKey(name);
@@ -92,19 +92,20 @@ export function buildTagTree(sheets) {
     return parentBranch.branches.get(nameKey);
   }
 
-  function getLineage(tag) {
-    if (!lineagesByTag.has(tag)) {
-      let branch = rootBranch;
-      lineagesByTag.set(
-        tag,
-        tag.split('/').map(name => (branch = findOrAddBranch(branch, name))),
-      );
+  // The branches from the top level down to `tag`.
+  function getBranchChain(tag) {
+    if (!branchChainsByTag.has(tag)) {
+      const chain = [];
+      for (const name of tag.split('/')) {
+        chain.push(findOrAddBranch(chain.at(-1) ?? rootBranch, name));
+      }
+      branchChainsByTag.set(tag, chain);
     }
-    return lineagesByTag.get(tag);
+    return branchChainsByTag.get(tag);
   }
 
   for (const sheet of sheets) {
-    for (const branch of sheet.tags.flatMap(getLineage)) {
+    for (const branch of sheet.tags.flatMap(getBranchChain)) {
       if (branch.lastSheet !== sheet) {
         branch.lastSheet = sheet;
         branch.node.sheetCount++;

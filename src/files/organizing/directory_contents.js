@@ -2,7 +2,7 @@ import {MAX_DIRECTORY_DEPTH} from '../../utils/limits';
 import {isSheetPath, joinPath} from '../../utils/paths';
 import {FolderAccess} from '../errors';
 
-// The Finder's view settings, which are no file of the writer's.
+// The Finder's view settings, which are not user data.
 const IGNORED_FILE_NAME = '.DS_Store';
 
 // What is on disk below `rootPath` now, whatever the index holds: `sheets` as

@@ -1,5 +1,5 @@
-// Quick tests of whether a sheet may mention a name, which spare most sheets a
-// read and a parse. They compare words, as a link may escape anything else.
+// Filters for whether a sheet may mention a name, which avoid reading and parsing
+// most sheets. They compare words, as a link may escape anything else.
 import {selectSheetIdsWithTerms} from '../../database/index/search';
 import {decodeUrlPart} from '../../markdown/urls';
 import {foldText} from '../indexing/text_folding';

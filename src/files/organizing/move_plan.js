@@ -1,4 +1,4 @@
-// Works out which references a rename or move would break, before it happens.
+// Computes which references a rename or move would break, before it happens.
 import {
   createMoveRewriter,
   findImageSources,
@@ -86,7 +86,7 @@ function createRewriter({sheetPaths, otherPaths, fromPath, toPath}) {
   }
 
   // `required` keeps a moved sheet's own references working. `optional` holds the
-  // links to the item, which the writer is asked about.
+  // links to the item, which the user is asked about.
   return function getChanges(text, path, copyPaths) {
     const links = rewriter.getLinkChanges(text, path);
     const images = getImageChanges(text, path, copyPaths);

@@ -1,4 +1,4 @@
-// What the writer can ask of an open sheet besides typing. Each operation runs in
+// The operations on an open sheet other than typing. Each of them runs in
 // the session's queue, and rejects when it fails.
 import {getParentPath} from '../../utils/paths';
 import {createDirectories} from '../file_names';
@@ -58,7 +58,7 @@ export async function applyChoice(session, theirFile, choice) {
 }
 
 // Resolves to {isResolved, copyFile}. isResolved is false when the file is no
-// longer the one that the writer saw.
+// longer the one that the user saw.
 export function resolveConflict(session, choice) {
   const shownText = session.conflictFile?.text;
   return runOperation(session, async () => {
@@ -92,7 +92,7 @@ export async function editText(session, getChanges) {
     const {buffer, path} = session;
     const expectedRevision = buffer.revision;
     const changes = getChanges(buffer.getText());
-    // Undo could take back a link rewrite, but not the move that caused it.
+    // Undo could revert a link rewrite, but not the move that caused it.
     const request = {changes, expectedRevision, isUndoable: false};
     if (!(await buffer.requestChanges(request))) {
       throw new Error(
@@ -133,7 +133,7 @@ export function saveTextAsCopy(session) {
   });
 }
 
-// Closes the session for good; its unsaved text is kept only as a version.
+// Closes the session permanently; its unsaved text is kept only as a version.
 export function abandonText(session) {
   return session.enqueueTask(async () => {
     if (session.isDirty) {

@@ -20,7 +20,7 @@ import {TextJournal} from './text_journal';
 
 const AUTOSAVE_DELAYS = {delay: 1000, maxDelay: 5000};
 
-// Keeps one open sheet's buffer and its file in step. Loading, saving and polling
+// Keeps one open sheet's buffer and its file in sync. Loading, saving and polling
 // are one operation, synchronizeFile, and all file access goes through one queue.
 export class SheetSession {
   // How the file last compared: loading, current, conflict, missing, invalidText,

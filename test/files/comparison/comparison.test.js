@@ -6,7 +6,7 @@ import {
 } from '../../../src/files/comparison/text_rows';
 import {diffWords} from '../../../src/files/comparison/word_diff';
 
-const text = fc.string({
+const textArbitrary = fc.string({
   unit: fc.constantFrom(...'a 猫😀\n', 'one\n', 'two\n', 'long '.repeat(300)),
   maxLength: 30,
   size: 'max',
@@ -23,7 +23,7 @@ it.each([
   ['diffWords', diffWords],
 ])('%s covers both texts exactly', (_name, compareTexts) => {
   fc.assert(
-    fc.property(text, text, (oldText, newText) => {
+    fc.property(textArbitrary, textArbitrary, (oldText, newText) => {
       expect(joinSides(compareTexts(oldText, newText))).toEqual([
         oldText,
         newText,
@@ -65,14 +65,14 @@ describe('rows', () => {
     expect(rows.map(row => row.kind)).toEqual(['changed', 'same', 'changed']);
   });
 
-  it('cuts a text without spaces between its characters', () => {
+  it('splits a text without spaces between its characters', () => {
     const rows = listTextRows(`a${'😀'.repeat(3000)}`);
 
     expect(rows.map(row => row.oldText.length)).toEqual([3999, 2002]);
   });
 });
 
-it('tells markup and strong text from other source', () => {
+it('distinguishes markup and strong text from other source', () => {
   expect(listSourceParts('a **b**')).toEqual([
     {text: 'a ', mark: null},
     {text: '**', mark: 'markup'},

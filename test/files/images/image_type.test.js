@@ -19,6 +19,6 @@ it.each([
   ['an empty file', ''],
   ['text that starts with BM', 'BMW service notes'],
   ['HTML that contains an SVG', '<html><svg></svg></html>'],
-])('detects no type in %s', (description, header) => {
+])('detects no type in %s', (_name, header) => {
   expect(detectImageType(encodeLatin1(header))).toBeNull();
 });

@@ -20,7 +20,7 @@ describe('recordSheet', () => {
     expect(await catalog.getIndexedText('a.md')).toBe('newer');
   });
 
-  it('spares the next scan a read', async () => {
+  it('keeps the next scan from reading the file', async () => {
     const {catalog, saveSheet, listCalls} = await scanTestCatalog({});
     await saveSheet('a.md', 'text');
 
@@ -53,7 +53,7 @@ describe('recordSheet', () => {
     expect(catalog.sheets).toBe(sheets);
   });
 
-  it('is made good by the next scan when the database refused it', async () => {
+  it('is repaired by the next scan when the database refused it', async () => {
     const {catalog, database, saveSheet, errors} = await scanTestCatalog({
       'a.md': 'older',
     });
@@ -68,7 +68,7 @@ describe('recordSheet', () => {
     expect(await catalog.getIndexedText('a.md')).toBe('newer');
   });
 
-  it('wins over a read that began before it', async () => {
+  it('supersedes a read that began before it', async () => {
     const {catalog, saveSheet, holdNextCall} = await openTestCatalog({
       'a.md': 'older',
     });
@@ -119,7 +119,7 @@ describe('recordMove', () => {
     expect([listPaths(), removedSheets]).toEqual([['New.md'], []]);
   });
 
-  it('carries a save that is still being analyzed', async () => {
+  it('applies to a save that is still being analyzed', async () => {
     const {catalog, saveSheet} = await scanTestCatalog({'Old.md': ''});
 
     const save = saveSheet('Old.md', 'text');

@@ -34,15 +34,20 @@ describe('a relaunch', () => {
     expect(catalog.getSheet('b.md').wordCount).toBe(3);
   });
 
-  it('empties the index for another library, and keeps user data', async () => {
-    const {catalog, database, reopenCatalog} = await scanTestCatalog({
-      'a.md': '',
-    });
-    await database.execute('CREATE TABLE goals AS SELECT 7 AS target', []);
+  it('empties the index for another library', async () => {
+    const {catalog, reopenCatalog} = await scanTestCatalog({'a.md': ''});
 
     await reopenCatalog('another library');
 
     expect(catalog.sheets).toEqual([]);
+  });
+
+  it('keeps user data when it rebuilds the index', async () => {
+    const {database, reopenCatalog} = await scanTestCatalog({'a.md': ''});
+    await database.execute('CREATE TABLE goals AS SELECT 7 AS target', []);
+
+    await reopenCatalog('another library');
+
     expect(await database.execute('SELECT * FROM goals', [])).toEqual([
       {target: 7},
     ]);
@@ -50,14 +55,27 @@ describe('a relaunch', () => {
 });
 
 describe('a rescan', () => {
-  it('hands over the text of sheets that are gone', async () => {
-    const {catalog, libraryFiles, removedSheets, listPaths} =
-      await scanTestCatalog({'Old/a.md': '# Gone', 'b.md': ''});
+  it('passes the text of removed sheets to onSheetsRemoved', async () => {
+    const {catalog, libraryFiles, removedSheets} = await scanTestCatalog({
+      'Old/a.md': '# Gone',
+      'b.md': '',
+    });
     libraryFiles.removeItem('Old');
 
     await catalog.scanLibrary();
 
     expect(removedSheets).toEqual([{path: 'Old/a.md', text: '# Gone'}]);
+  });
+
+  it('prunes a removed group with its sheets', async () => {
+    const {catalog, libraryFiles, listPaths} = await scanTestCatalog({
+      'Old/a.md': '',
+      'b.md': '',
+    });
+    libraryFiles.removeItem('Old');
+
+    await catalog.scanLibrary();
+
     expect([listPaths(), catalog.groups]).toEqual([['b.md'], []]);
   });
 
@@ -77,7 +95,7 @@ describe('a rescan', () => {
   });
 
   it('prunes nothing in a directory that fails to list', async () => {
-    const {catalog, libraryFiles, listPaths, errors} = await scanTestCatalog({
+    const {catalog, libraryFiles, listPaths} = await scanTestCatalog({
       'Novel/Part/a.md': '',
     });
     failCalls(libraryFiles, 'listDirectory', 'Novel');
@@ -85,6 +103,16 @@ describe('a rescan', () => {
     await catalog.scanLibrary();
 
     expect(listPaths()).toEqual(['Novel/Part/a.md']);
+  });
+
+  it('reports a directory that fails to list', async () => {
+    const {catalog, libraryFiles, errors} = await scanTestCatalog({
+      'Novel/a.md': '',
+    });
+    failCalls(libraryFiles, 'listDirectory', 'Novel');
+
+    await catalog.scanLibrary();
+
     expect([catalog.scanStatus, errors]).toEqual([
       'failed',
       [new Error('EIO')],

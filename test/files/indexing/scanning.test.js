@@ -1,4 +1,4 @@
-import {FILE_CALL_TIMEOUT} from '../../../src/files/indexing/timed_files';
+import {FILE_CALL_TIMEOUT_MS} from '../../../src/files/indexing/timed_files';
 import {MAX_SHEET_SIZE} from '../../../src/utils/limits';
 import {openTestCatalog, scanTestCatalog} from '../../support/catalog';
 
@@ -60,13 +60,13 @@ describe('a first scan', () => {
     ]);
   });
 
-  it('gives up on a read after the timeout', async () => {
+  it('marks a sheet unreadable when its read times out', async () => {
     const {catalog, holdNextCall} = await openTestCatalog({'a.md': 'text'});
     holdNextCall('readFile', 'a.md');
     jest.useFakeTimers();
 
     catalog.scanLibrary();
-    await jest.advanceTimersByTimeAsync(FILE_CALL_TIMEOUT + 1000);
+    await jest.advanceTimersByTimeAsync(FILE_CALL_TIMEOUT_MS + 1000);
 
     expect(catalog.getSheet('a.md').status).toBe('unreadable');
     expect(catalog.scanStatus).toBe('idle');
@@ -145,7 +145,7 @@ describe('a first scan', () => {
     expect(catalog.limitMessage).toContain('more than 50,000 sheets');
   });
 
-  it('answers many concurrent calls with two listings', async () => {
+  it('coalesces concurrent calls into two listings', async () => {
     const {catalog, listCalls} = await openTestCatalog({'a.md': ''});
 
     await Promise.all([1, 2, 3, 4].map(() => catalog.scanLibrary()));

@@ -61,10 +61,18 @@ it.each([
   expect(await searchNames(catalog, 'ferry', scope)).toEqual(expectedNames);
 });
 
-it('requires every word and ranks the phrase first', async () => {
+it('requires every word', async () => {
   const {catalog} = await scanTestCatalog({
     'Apart.md': 'shore to the north',
     'One.md': 'north wind',
+  });
+
+  expect(await searchNames(catalog, 'north shore')).toEqual(['Apart']);
+});
+
+it('ranks the phrase first', async () => {
+  const {catalog} = await scanTestCatalog({
+    'Apart.md': 'shore to the north',
     'Phrase.md': 'to the north shore',
   });
 

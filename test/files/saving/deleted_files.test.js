@@ -44,7 +44,7 @@ describe('a deleted sheet whose group has been renamed', () => {
   });
 });
 
-it('keeps its name when a later sheet at its path is renamed', async () => {
+it('restores the original name when a later sheet at its path is renamed', async () => {
   await moveSheetData(scope, 'Novel/Plan.md', 'Novel/Outline.md');
 
   const {path} = await restoreDeletedFile(context, deletedSheet);

@@ -9,52 +9,55 @@ const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 150);
 const TIMEOUT_MS = 60000 + 200 * SCHEDULE_COUNT;
 
 const COMMAND_WEIGHTS = {
-  type: 12,
+  typeText: 12,
   typeWithLostMessage: 1,
   advanceTime: 9,
   releaseSteps: 14,
   finishSteps: 8,
   failStep: 3,
-  poll: 4,
-  choose: 6,
+  pollFile: 4,
+  chooseResolution: 6,
   writeExternally: 5,
   writeSameTextExternally: 1,
   deleteExternally: 2,
   renameExternally: 1,
-  rename: 2,
-  restore: 1,
+  renameSheet: 2,
+  restoreVersion: 1,
   enterBackground: 2,
   reopenTab: 2,
   reopenLibrary: 1,
-  restart: 2,
+  restartProcess: 2,
 };
 
-const commandName = fc.constantFrom(
+const commandNameArbitrary = fc.constantFrom(
   ...Object.entries(COMMAND_WEIGHTS).flatMap(([name, weight]) =>
     Array(weight).fill(name),
   ),
 );
-const schedule = fc.array(fc.tuple(fc.noBias(commandName), fc.nat(14)), {
-  maxLength: 80,
-  size: 'max',
-});
+const scheduleArbitrary = fc.array(
+  fc.tuple(fc.noBias(commandNameArbitrary), fc.nat(14)),
+  {
+    maxLength: 80,
+    size: 'max',
+  },
+);
 
 // Schedules that are too rare for the default count to generate.
 const RARE_SCHEDULES = [
   // Typing starts before a launch has archived the previous launch's text.
   [
-    ['type', 0],
+    ['typeText', 0],
     ['advanceTime', 1],
     ['finishSteps', 0],
     ['writeExternally', 0],
-    ['restart', 0],
+    ['restartProcess', 0],
     ['releaseSteps', 5],
-    ['type', 0],
+    ['typeText', 0],
     ['advanceTime', 1],
   ],
-  // An external write lands between a save's read and its replaceFile.
+  // An external write occurs between a save's read and its replaceFile.
   [
-    ['type', 0],
+    ['typeText', 0],
     ['advanceTime', 1],
     ['releaseSteps', 0],
     ['releaseSteps', 0],
@@ -64,11 +67,11 @@ const RARE_SCHEDULES = [
   ],
   // Save Again writes text whose autosave is not yet due.
   [
-    ['poll', 0],
+    ['pollFile', 0],
     ['renameExternally', 0],
     ['releaseSteps', 1],
-    ['type', 0],
-    ['choose', 0],
+    ['typeText', 0],
+    ['chooseResolution', 0],
     ['finishSteps', 0],
     ['advanceTime', 1],
     ['writeExternally', 0],
@@ -89,7 +92,7 @@ it.each([
     const database = await openDatabase(sqlite);
 
     await fc.assert(
-      fc.asyncProperty(schedule, async commands => {
+      fc.asyncProperty(scheduleArbitrary, async commands => {
         await database.execute('DELETE FROM versions', []);
         await database.execute('DELETE FROM pending_writes', []);
 

@@ -20,15 +20,15 @@ export async function runSchedule({createStorage, database, commands}) {
   const {files} = storage;
   const app = createSimulatedApp({storage, database, path: 'Plan.md'});
   // A draft is a run of typing. Once its autosave is due, one of its `texts`, the
-  // due one or a continuation, must be stored for good.
+  // due one or a continuation, must be stored permanently.
   const drafts = [];
   let typedDrafts = [];
   let idleDuration = 0;
-  // The mark of the latest external write, until the writer chooses against it.
-  let externalMark = null;
-  let markCount = 0;
+  // The marker of the latest external write, until the user chooses against it.
+  let externalMarker = null;
+  let markerCount = 0;
 
-  const createMark = prefix => `${prefix}${++markCount} `;
+  const createMarker = prefix => `${prefix}${++markerCount} `;
   const startOperation = promise => promise.catch(app.reportError);
 
   function markDraftsDue() {
@@ -37,7 +37,7 @@ export async function runSchedule({createStorage, database, commands}) {
     }
   }
 
-  function typeText({hasLostMessage}) {
+  function appendDraftText({hasLostMessage}) {
     const editor = app.getEditor();
     if (editor === null || app.session.isReadOnly) {
       return;
@@ -48,9 +48,9 @@ export async function runSchedule({createStorage, database, commands}) {
       drafts.push(draft);
     }
     if (hasLostMessage) {
-      editor.appendText(createMark('w'), false);
+      editor.appendText(createMarker('w'), false);
     }
-    editor.appendText(createMark('w'), true);
+    editor.appendText(createMarker('w'), true);
     draft.texts.push(editor.readText());
     typedDrafts.push(draft);
     idleDuration = 0;
@@ -78,64 +78,69 @@ export async function runSchedule({createStorage, database, commands}) {
       ...paths.map(files.getFileText),
       ...rows.filter(row => row.reason === 'restore').map(row => row.text),
     ];
-    if (externalMark && !keptTexts.some(text => text.includes(externalMark))) {
-      throw new Error(`External change is overwritten: mark=${externalMark}`);
+    if (
+      externalMarker &&
+      !keptTexts.some(text => text.includes(externalMarker))
+    ) {
+      throw new Error(
+        `External change is overwritten: marker=${externalMarker}`,
+      );
     }
     if (app.programmingErrors.length > 0) {
       throw app.programmingErrors[0];
     }
   }
 
-  async function releaseSteps(maxCount, choice) {
+  async function releaseSteps(maxCount, stepIndex) {
     for (let count = 0; count < maxCount && app.countWaitingSteps(); count++) {
-      await app.releaseStep(choice);
+      await app.releaseStep(stepIndex);
       await assertInvariants();
     }
   }
 
   const systemCommands = {
-    type: () => typeText({hasLostMessage: false}),
-    typeWithLostMessage: () => typeText({hasLostMessage: true}),
-    releaseSteps: number => releaseSteps(1 + number, number),
+    typeText: () => appendDraftText({hasLostMessage: false}),
+    typeWithLostMessage: () => appendDraftText({hasLostMessage: true}),
+    releaseSteps: seed => releaseSteps(1 + seed, seed),
     finishSteps: () => releaseSteps(Infinity, 0),
     failStep: app.failStep,
-    advanceTime(number) {
-      const duration = [400, 1000, 1000, 61000, 600000][number % 5];
+    advanceTime(seed) {
+      const duration = [400, 1000, 1000, 61000, 600000][seed % 5];
       jest.advanceTimersByTime(duration);
       idleDuration += duration;
       if (idleDuration >= AUTOSAVE_DELAY_MS) {
         markDraftsDue();
       }
     },
-    restart() {
+    restartProcess() {
       typedDrafts = [];
       app.restartProcess();
     },
-    writeExternally(number) {
+    writeExternally(seed) {
       const path = app.getPath();
-      const keptText = number % 2 ? files.getFileText(path) ?? '' : '';
-      externalMark = createMark('x');
-      files.setFile(path, keptText + externalMark);
+      const keptText = seed % 2 ? files.getFileText(path) ?? '' : '';
+      externalMarker = createMarker('x');
+      files.setFile(path, keptText + externalMarker);
     },
     writeSameTextExternally() {
-      externalMark = null;
+      externalMarker = null;
       files.setFile(app.getPath(), app.getEditor()?.readText() ?? '');
     },
     deleteExternally() {
-      externalMark = null;
+      externalMarker = null;
       files.removeItem(app.getPath());
     },
     renameExternally() {
       const text = files.getFileText(app.getPath());
       if (text !== null) {
-        files.setFile(`${createMark('Renamed').trim()}.md`, text);
+        files.setFile(`${createMarker('Renamed').trim()}.md`, text);
         files.removeItem(app.getPath());
       }
     },
   };
 
   const tabCommands = {
-    poll: () => app.session.synchronizeFile(),
+    pollFile: () => app.session.synchronizeFile(),
     enterBackground() {
       app.registry.saveSessions();
       markDraftsDue();
@@ -148,25 +153,25 @@ export async function runSchedule({createStorage, database, commands}) {
       app.reopenLibrary();
       markDraftsDue();
     },
-    rename(number) {
-      const toPath = `${number % 2 ? 'Group/' : ''}Plan${++markCount}.md`;
+    renameSheet(seed) {
+      const toPath = `${seed % 2 ? 'Group/' : ''}Plan${++markerCount}.md`;
       startOperation(app.registry.moveItem(app.getPath(), toPath));
     },
-    // Answers whatever the banner offers.
-    choose(number) {
+    // Takes the action that the banner offers for fileStatus.
+    chooseResolution(seed) {
       const {session} = app;
       if (session.fileStatus === 'conflict') {
-        if (session.conflictFile.text.includes(externalMark)) {
-          externalMark = null;
+        if (session.conflictFile.text.includes(externalMarker)) {
+          externalMarker = null;
         }
-        startOperation(resolveConflict(session, CHOICES[number % 3]));
+        startOperation(resolveConflict(session, CHOICES[seed % 3]));
       } else if (session.fileStatus === 'missing' && session.buffer) {
         startOperation(recreateFile(session));
       }
     },
-    restore() {
+    restoreVersion() {
       if (app.getEditor() !== null) {
-        startOperation(restoreText(app.session, createMark('v')));
+        startOperation(restoreText(app.session, createMarker('v')));
       }
     },
   };
@@ -174,18 +179,18 @@ export async function runSchedule({createStorage, database, commands}) {
   app.restartProcess();
   await flushMicrotasks();
   await releaseSteps(Infinity, 0);
-  for (const [name, number] of commands) {
+  for (const [name, seed] of commands) {
     if (name in systemCommands) {
-      await systemCommands[name](number);
+      await systemCommands[name](seed);
     } else if (app.session !== null) {
-      tabCommands[name](number);
+      tabCommands[name](seed);
     }
     await flushMicrotasks();
     await assertInvariants();
   }
 
   // Once storage works again, a launch settles everything.
-  systemCommands.restart();
+  systemCommands.restartProcess();
   await flushMicrotasks();
   await releaseSteps(Infinity, 0);
   const {fileStatus, buffer, path} = app.session;

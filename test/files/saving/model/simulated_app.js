@@ -1,4 +1,4 @@
-// The save core with one open tab. Every storage step, database answer and editor
+// The save core with one open tab. Every storage step, database result and editor
 // request waits until the schedule releases it.
 import {ChangeSet, Text} from '@codemirror/state';
 import {SessionRegistry} from '../../../../src/files/saving/session_registry';
@@ -11,20 +11,20 @@ export function flushMicrotasks() {
 }
 
 function createEditor(buffer, waitForStep) {
-  let doc = Text.of(buffer.getText().split('\n'));
+  let pageText = Text.of(buffer.getText().split('\n'));
   let {revision} = buffer;
 
   function dispatchChanges(changes, isDelivered = true) {
-    const changeSet = ChangeSet.of(changes, doc.length);
+    const changeSet = ChangeSet.of(changes, pageText.length);
     const baseRevision = revision++;
-    doc = changeSet.apply(doc);
+    pageText = changeSet.apply(pageText);
     if (isDelivered) {
       buffer.receiveChanges({baseRevision, changes: changeSet.toJSON()});
     }
   }
 
   const editor = {
-    getText: async () => ({text: doc.toString(), revision}),
+    getText: async () => ({text: pageText.toString(), revision}),
     async applyChanges({changes, expectedRevision}) {
       await waitForStep();
       if (buffer.editor !== editor) {
@@ -36,9 +36,9 @@ function createEditor(buffer, waitForStep) {
       }
       return {isApplied};
     },
-    readText: () => doc.toString(),
+    readText: () => pageText.toString(),
     appendText: (insert, isDelivered) =>
-      dispatchChanges({from: doc.length, insert}, isDelivered),
+      dispatchChanges({from: pageText.length, insert}, isDelivered),
   };
   return editor;
 }
@@ -56,8 +56,8 @@ export function createSimulatedApp({storage, database, path}) {
     );
   }
 
-  // A statement takes effect when it is issued; only its answer is late.
-  function delayAnswer(runStatement) {
+  // A statement takes effect when it is issued; only its result is delayed.
+  function delayResult(runStatement) {
     return async (...parameters) => {
       const result = await runStatement(...parameters);
       await waitForStep();
@@ -111,8 +111,8 @@ export function createSimulatedApp({storage, database, path}) {
       return buffer?.editor ?? null;
     },
 
-    releaseStep(choice) {
-      waitingSteps.splice(choice % waitingSteps.length, 1)[0].resolve();
+    releaseStep(stepIndex) {
+      waitingSteps.splice(stepIndex % waitingSteps.length, 1)[0].resolve();
       return flushMicrotasks();
     },
 
@@ -128,8 +128,8 @@ export function createSimulatedApp({storage, database, path}) {
       waitingSteps = [];
       const ownerProcessId = ++processId;
       const delayedDatabase = {
-        execute: delayAnswer(database.execute),
-        executeBatch: delayAnswer(database.executeBatch),
+        execute: delayResult(database.execute),
+        executeBatch: delayResult(database.executeBatch),
       };
       scope = {
         database: bindToProcess(
