@@ -3,6 +3,9 @@
 // eslint-disable-next-line no-control-regex
 const ILLEGAL_CHARACTER_PATTERN = /[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
 
+// A vertical tab or form feed separates words, and leaves a space.
 export function removeIllegalCharacters(text) {
-  return text.replace(ILLEGAL_CHARACTER_PATTERN, '');
+  return text.replace(ILLEGAL_CHARACTER_PATTERN, character =>
+    /\s/.test(character) ? ' ' : '',
+  );
 }

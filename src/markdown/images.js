@@ -7,7 +7,8 @@ const REMOTE_URL_PATTERN = /^(?:https?:|ftp:|\/\/)/i;
 const PIXEL_WIDTH_PATTERN = /^\s*(\d+(?:\.\d+)?)(?:px)?\s*$/;
 const ATTRIBUTE_PREFIX_PATTERN = /^[^=]*=\s*["']?/;
 
-function parseWidth(value = '') {
+// The pixels of a `width` attribute, or null for another unit.
+export function parseImageWidth(value = '') {
   return Math.round(Number(PIXEL_WIDTH_PATTERN.exec(value)?.[1])) || null;
 }
 
@@ -39,7 +40,7 @@ export function findImageTags(html) {
         imageTags.push({
           source,
           alt,
-          width: parseWidth(width),
+          width: parseImageWidth(width),
           from: tagFrom,
           to: parser.endIndex + 1,
           ...sourceRange,

@@ -15,6 +15,13 @@ import {installWikiLinks} from './wiki_links';
 
 // Every position at which an inline rule of the dialect can match.
 const INLINE_RULE_START_PATTERN = /[\n!#%&*:<=[\\\]_`~]/g;
+// `text_special` is an escape or a character reference.
+const DESCRIPTION_TEXT_TYPES = [
+  'code_inline',
+  'tag',
+  'text_special',
+  'wiki_link',
+];
 
 // Replaces markdown-it's `text` rule, which calls a function for each character
 // and takes a quarter of the parse time without a JIT.
@@ -45,13 +52,13 @@ function installWebAutolinks({linkify}) {
   });
 }
 
-// Alternative text is built from `text` tokens only.
+// markdown-it builds alternative text without tokens of DESCRIPTION_TEXT_TYPES.
 function flattenImageDescriptions(state) {
   const descriptionTokens = state.tokens
     .flatMap(token => token.children ?? [])
     .flatMap(token => token.children ?? []);
   for (const token of descriptionTokens) {
-    if (token.type === 'tag' || token.type === 'wiki_link') {
+    if (DESCRIPTION_TEXT_TYPES.includes(token.type)) {
       token.type = 'text';
     }
   }

@@ -10,6 +10,7 @@ it.each([
   ['<!-- a\n\nb -->', ''],
   ['[[a|b < c]] [[d#e]]', '<p>b &lt; c d › e</p>\n'],
   ['![a #b](c.png)', '<p><img src="c.png" alt="a #b"></p>\n'],
+  ['![`a` \\[ &amp;](c.png)', '<p><img src="c.png" alt="a [ &amp;"></p>\n'],
   ['<img src="a">\n*b*', '<img src="a">\n<p><em>b</em></p>\n'],
   [
     'www.example.org. notes.md',

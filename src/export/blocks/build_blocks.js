@@ -18,6 +18,8 @@ const ALIGNMENTS = ['left', 'center', 'right', 'justify'];
 
 // Deep nesting stops indenting when this much of the line is left.
 const MIN_LINE_WIDTH = 120;
+// Word's limit. The cells of a wider table become paragraphs.
+const MAX_COLUMN_COUNT = 63;
 
 function getAlignment(element, context) {
   const alignment =
@@ -84,7 +86,7 @@ function createBlockBuilder(options) {
 
   function visitTable(element, context) {
     const {widthRatios, headerRowCount, rows} = getTableParts(element);
-    if (context.isNested) {
+    if (context.isNested || widthRatios.length > MAX_COLUMN_COUNT) {
       rows.forEach(row => visitBlock(row, context));
       return;
     }

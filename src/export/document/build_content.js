@@ -77,6 +77,8 @@ export async function buildContent({
     elements
       .filter(element => hasClass(element, 'task-box'))
       .forEach(markTaskItem);
+    // A closed <details> is printed without its content.
+    filterByTag('details').forEach(details => (details.attribs.open = ''));
     await imageTask.visitItems(filterByTag('img'), image =>
       embedImage(image, path),
     );

@@ -27,8 +27,9 @@ export function hasClass(node, className) {
   return node.attribs?.class === className;
 }
 
+// A no-break space is content: `&nbsp;` is how Markdown writes an empty line.
 export function isBlankText(node) {
-  return isText(node) && node.data.trim() === '';
+  return isText(node) && !/[^ \t\n\r]/.test(node.data);
 }
 
 export function getContentChildren(element) {

@@ -2,12 +2,11 @@ import {isDocument} from 'domhandler';
 import {DomUtils} from 'htmlparser2';
 import {FolderAccess} from '../../files/errors';
 import {loadImage} from '../../files/images/load_image';
+import {parseImageWidth} from '../../markdown/images';
 import {decodeUrlPart} from '../../markdown/urls';
 import {getParentPath} from '../../utils/paths';
-import {createElement, getContentChildren, parseBoundedInteger} from './dom';
+import {createElement, getContentChildren} from './dom';
 import {readImageGeometry} from './image_geometry';
-
-const MAX_IMAGE_WIDTH = 100000;
 
 function isOnlyChild(node) {
   return getContentChildren(node.parent).length === 1;
@@ -109,12 +108,8 @@ export function createImageEmbedder({
     } else if (reason) {
       DomUtils.removeElement(figure ?? element);
     } else {
-      const {alt = '', width = ''} = element.attribs;
-      const pixelWidth = parseBoundedInteger(
-        width.replace(/px$/, ''),
-        1,
-        MAX_IMAGE_WIDTH,
-      );
+      const {alt = '', width} = element.attribs;
+      const pixelWidth = parseImageWidth(width);
       element.attribs = pixelWidth ? {alt, width: String(pixelWidth)} : {alt};
       imagesByElement.set(element, image);
       if (figure) {

@@ -2,8 +2,8 @@ import {FilterXSS} from 'xss';
 
 const TAGS_WITHOUT_ATTRIBUTES = `
   abbr b big blockquote br caption center cite code dd del details dfn dl dt em
-  figcaption figure hr i ins kbd li mark pre q s samp section small span strike
-  strong sub summary sup table tbody tfoot thead tr tt u ul var wbr
+  figcaption figure font hr i ins kbd li mark pre q s samp section small span
+  strike strong sub summary sup table tbody tfoot thead tr tt u ul var wbr
 `;
 const ALIGNABLE_TAGS = 'div h1 h2 h3 h4 h5 h6 p';
 const CELL_ATTRIBUTES = ['align', 'colspan', 'rowspan'];
@@ -43,7 +43,11 @@ export function sanitizeInlineHtml(html) {
   return inlineFilter.process(html);
 }
 
-// Also drops scripts and style sheets, which are not prose.
+// Also drops scripts and style sheets, which are not prose. `blockFilter` would
+// replace the tag of an unclosed one with "[removed]".
 export function sanitizeBlockHtml(html) {
-  return blockFilter.process(html);
+  const filter = /<\/(?:script|style)\b/i.test(html)
+    ? blockFilter
+    : inlineFilter;
+  return filter.process(html);
 }

@@ -1,4 +1,3 @@
-import {escapeHtml} from 'xss';
 import {
   getPageNumberDistance,
   getPageNumberPrefix,
@@ -10,7 +9,7 @@ import {
   formatScreenCss,
   formatTextDeclarations,
 } from './css';
-import {formatHtmlPage} from './write_html';
+import {escapeHtml, formatHtmlPage} from './write_html';
 
 const PAGE_GAP = 28;
 

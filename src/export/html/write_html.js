@@ -1,6 +1,6 @@
 import {toBase64} from '@exodus/bytes/base64.js';
+import {Text} from 'domhandler';
 import {DomUtils} from 'htmlparser2';
-import {escapeHtml} from 'xss';
 import {
   formatContentCss,
   formatFontFaces,
@@ -19,6 +19,10 @@ const POLICY_DIRECTIVES = [
 
 function serializeNodes(nodes) {
   return DomUtils.getOuterHTML(nodes, {encodeEntities: 'utf8'});
+}
+
+export function escapeHtml(text) {
+  return serializeNodes(new Text(text));
 }
 
 // Resolves to the HTML of `content`, with its images as data URIs.

@@ -18,6 +18,10 @@ describe('the dialect', () => {
     );
   });
 
+  it('keeps a paragraph of one no-break space', async () => {
+    expect(await exportHtmlBody('&nbsp;')).toBe('<p>&nbsp;</p>');
+  });
+
   it('turns a wiki link into its label', async () => {
     expect(await exportHtmlBody('[[Plan|the plan]], [[Map]]')).toBe(
       '<p>the plan, Map</p>',
@@ -53,9 +57,17 @@ describe('raw HTML', () => {
       'a <sup data-note="1" class="note-reference">b</sup>',
       '<p>a <sup>b</sup></p>',
     ],
+    ['<script>\na', '&lt;script&gt;\na'],
+    ['<font color="red">a</font>', '<p><font>a</font></p>'],
     ['a Vec<T>', '<p>a Vec&lt;T&gt;</p>'],
   ])('sanitizes %s', async (text, expectedHtml) => {
     expect(await exportHtmlBody(text)).toBe(expectedHtml);
+  });
+
+  it('opens a <details> element, so that its content is printed', async () => {
+    expect(await exportHtmlBody('<details>a</details>')).toBe(
+      '<details open>a</details>',
+    );
   });
 
   it('closes an open element before the next sheet', async () => {

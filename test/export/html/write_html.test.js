@@ -28,9 +28,21 @@ describe.each(['html', 'pdf'])('formatId=%s', formatId => {
   });
 
   it('drops control characters from the text', async () => {
-    const {html, text} = await runExport('a\fb\x1ac', {formatId});
+    const {html, text} = await runExport('a\x01b\x1ac', {formatId});
 
     expect(html ?? text).toContain('<p>abc</p>');
+  });
+
+  it('separates words at a vertical tab or form feed', async () => {
+    const {html, text} = await runExport('a\vb\fc', {formatId});
+
+    expect(html ?? text).toContain('<p>a b c</p>');
+  });
+
+  it('escapes an ampersand in the title', async () => {
+    expect(await exportPage(formatId, {title: 'Cut&copy'})).toContain(
+      '<title>Cut&amp;copy</title>',
+    );
   });
 
   it('keeps the title as text in the head and the running header', async () => {

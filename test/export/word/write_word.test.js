@@ -120,7 +120,7 @@ describe('the package', () => {
   });
 
   it('drops only the characters that XML forbids', async () => {
-    const {body} = await exportWord('a\x01\x0b\uffff & \\<b> ]]> 😀');
+    const {body} = await exportWord('a\x01\uffff & \\<b> ]]> 😀');
 
     expect(getWordText(body)).toBe('a & <b> ]]> 😀');
   });
@@ -258,6 +258,16 @@ describe('tables', () => {
     ).toEqual(['w:p', 'w:p', 'w:p', 'w:p']);
   });
 
+  it('writes the cells of a table with 64 columns as paragraphs', async () => {
+    const {body} = await exportWord(`${'|a'.repeat(64)}|\n${'|-'.repeat(64)}|`);
+
+    expect(
+      findXmlElements(body, 'w:p').map(
+        paragraph => paragraph.parentNode.tagName,
+      ),
+    ).toEqual(Array(64).fill('w:body'));
+  });
+
   it('follows each table with a paragraph', async () => {
     const {body} = await exportWord('|a|\n|-|\n\n|b|\n|-|');
 
@@ -273,6 +283,12 @@ describe('images', () => {
     [
       'its set width',
       '<img src="p" width="300">',
+      createPng(80, 40),
+      [300, 150],
+    ],
+    [
+      'a fractional width',
+      '<img src="p" width="299.6">',
       createPng(80, 40),
       [300, 150],
     ],
