@@ -29,19 +29,23 @@ function hasSheetChanged(sheet, entry, retriesUnreadable) {
 
 // Adds and updates the rows below `rootPath` from directory listings; it reads no
 // file. A full scan enters every directory, any other only those that are new.
-// Resolves to {listings, exceededLimits, errors}; `listings` maps each directory
-// that could be listed to the names in it.
+// Resolves to {listings, listedSheetIds, exceededLimits, errors}; `listings` maps
+// each directory that could be listed to the names in it.
 export async function scanDirectories(context, {rootPath, isFullScan}) {
   const {index, indexer, files, isRecorded, yieldIfDue, onChange} = context;
   const limitListing = pLimit(LISTING_CONCURRENCY);
   const listings = new Map();
+  const listedSheetIds = new Set();
   const exceededLimits = new Set();
   const errors = [];
 
   function applySheetEntry(path, entry) {
     const sheet = index.getSheet(path);
-    if (sheet && !hasSheetChanged(sheet, entry, isFullScan)) {
-      return;
+    if (sheet) {
+      listedSheetIds.add(sheet.id);
+      if (!hasSheetChanged(sheet, entry, isFullScan)) {
+        return;
+      }
     }
     const fields = {
       size: entry.size,
@@ -118,5 +122,10 @@ export async function scanDirectories(context, {rootPath, isFullScan}) {
   }
 
   await scanDirectory(rootPath);
-  return {listings, exceededLimits: [...exceededLimits], errors};
+  return {
+    listings,
+    listedSheetIds,
+    exceededLimits: [...exceededLimits],
+    errors,
+  };
 }

@@ -85,7 +85,7 @@ export function createLibraryIndex({
         onSheetsRemoved,
       };
       const result = await scanDirectories(context, options);
-      await pruneMissingPaths(context, result.listings);
+      await pruneMissingPaths(context, result);
       if (result.errors.length > 0) {
         reportError(result.errors[0]);
       }

@@ -34,9 +34,15 @@ async function listNames(files, directoryPath) {
 
 // A file is briefly absent while a sync tool or a rename replaces it, so only
 // what a second listing also lacks is missing.
-async function findMissingPaths({index, files, yieldIfDue}, listings) {
+async function findMissingPaths(
+  {index, files, yieldIfDue},
+  {listings, listedSheetIds},
+) {
   const paths = [
-    ...index.listSheets().map(sheet => sheet.path),
+    ...index
+      .listSheets()
+      .filter(sheet => !listedSheetIds.has(sheet.id))
+      .map(sheet => sheet.path),
     ...index.listEntryPaths(),
   ];
   const secondListings = new Map();
@@ -82,10 +88,10 @@ async function removeSheets(context, paths) {
   }
 }
 
-// Deletes the rows that `listings`, the names in each listed directory, prove gone.
-export async function pruneMissingPaths(context, listings) {
+// Deletes the rows that `scanResult`, from scanDirectories, proves to be missing.
+export async function pruneMissingPaths(context, scanResult) {
   const {index, files, isRecorded, yieldIfDue, onChange} = context;
-  const missingPaths = await findMissingPaths(context, listings);
+  const missingPaths = await findMissingPaths(context, scanResult);
   const sheetPaths = missingPaths.filter(index.getSheet);
   for (
     let start = 0;
