@@ -17,8 +17,8 @@ function buildSourceContent(source, formatId, options) {
 }
 
 // Resolves to {filePath, skippedImages}, and rejects with ExportCancelled once
-// `signal` aborts. `onProgress` receives a fraction, or null while the PDF engine,
-// which reports none, is at work.
+// `signal` aborts. `onProgress` receives a fraction, or null during PDF printing,
+// which reports no progress.
 export async function exportDocument({
   source,
   formatId,

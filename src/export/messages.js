@@ -22,9 +22,8 @@ function describeReadFailure(error) {
     return 'is no longer in your folder.';
   }
   if (error instanceof FileTooLarge) {
-    return `is ${formatMegabytes(
-      error.size,
-    )}, and the limit is ${formatMegabytes(error.maxSize)}.`;
+    const limit = formatMegabytes(error.maxSize);
+    return `is ${formatMegabytes(error.size)}, and the limit is ${limit}.`;
   }
   if (error instanceof InvalidText) {
     return "isn't plain UTF-8 text.";

@@ -1,6 +1,6 @@
 import {yieldToEventLoop} from '../utils/scheduling';
 
-const SLICE_MILLISECONDS = 25;
+const SLICE_DURATION_MS = 25;
 
 export class ExportCancelled extends Error {
   name = 'ExportCancelled';
@@ -12,7 +12,7 @@ export function createTask({signal, onProgress} = {}) {
 
   function throwIfCancelled() {
     if (signal?.aborted) {
-      throw new ExportCancelled('export stopped: signal.aborted=true');
+      throw new ExportCancelled('export cancelled: signal.aborted=true');
     }
   }
 
@@ -20,7 +20,7 @@ export function createTask({signal, onProgress} = {}) {
     const getProgress = fraction => start + (end - start) * fraction;
 
     async function reportProgress(fraction) {
-      if (Date.now() - sliceStartTime >= SLICE_MILLISECONDS) {
+      if (Date.now() - sliceStartTime >= SLICE_DURATION_MS) {
         onProgress?.(getProgress(fraction));
         await yieldToEventLoop();
         sliceStartTime = Date.now();

@@ -20,7 +20,7 @@ function countMatches(text, pattern) {
   return text.match(pattern)?.length ?? 0;
 }
 
-function collapseSpace(text) {
+function collapseWhitespace(text) {
   return text.replace(/\s+/g, ' ').trim();
 }
 
@@ -34,14 +34,13 @@ function getSnippet(text, from, to) {
   if (to < text.length) {
     snippet = `${snippet.replace(/\s+\S{0,20}$|[\ud800-\udbff]$/, '')}…`;
   }
-  return collapseSpace(snippet);
+  return collapseWhitespace(snippet);
 }
 
-// A card shows the tags on a line of their own.
+// Omits trailing tags, which a card shows on a line of their own.
 function getExcerptText(blockText, tags) {
-  const words = collapseSpace(blockText.slice(0, 4 * EXCERPT_LENGTH)).split(
-    ' ',
-  );
+  const leadingText = blockText.slice(0, 4 * EXCERPT_LENGTH);
+  const words = collapseWhitespace(leadingText).split(' ');
   while (tags.some(tag => words[words.length - 1] === `#${tag}`)) {
     words.pop();
   }
@@ -50,11 +49,12 @@ function getExcerptText(blockText, tags) {
 
 // Keeps the first spelling of each tag.
 function removeDuplicateTags(tags) {
-  const keys = new Set();
-  return tags.filter(tag => {
+  const tagsByKey = new Map();
+  for (const tag of tags) {
     const key = getComparisonKey(tag);
-    return !keys.has(key) && keys.add(key);
-  });
+    tagsByKey.set(key, tagsByKey.get(key) ?? tag);
+  }
+  return [...tagsByKey.values()];
 }
 
 function addBlock(totals, {heading}, {text, tags, links}) {
@@ -63,23 +63,21 @@ function addBlock(totals, {heading}, {text, tags, links}) {
     if (isSheetLink(link)) {
       totals.links.push({
         ...link,
-        label: collapseSpace(text.slice(from, to)),
+        label: collapseWhitespace(text.slice(from, to)),
         context: getSnippet(text, from - CONTEXT_MARGIN, to + CONTEXT_MARGIN),
       });
     }
   }
   if (heading) {
-    totals.headings.push({...heading, text: collapseSpace(text)});
+    totals.headings.push({...heading, text: collapseWhitespace(text)});
   }
   const blockText = text.trim();
   if (blockText === '') {
     return;
   }
   if (!heading && totals.excerpt.length <= EXCERPT_LENGTH) {
-    totals.excerpt = `${totals.excerpt} ${getExcerptText(
-      blockText,
-      tags,
-    )}`.trim();
+    const excerptText = getExcerptText(blockText, tags);
+    totals.excerpt = `${totals.excerpt} ${excerptText}`.trim();
   }
   totals.blockTexts.push(blockText);
   totals.wordCount += countMatches(blockText, WORD_PATTERN);

@@ -8,10 +8,11 @@ const CLOSING_FENCE_PATTERN = /\n---[ \t]*(?=\n|$)/g;
 
 // The YAML is text[contentFrom, contentTo); `to` ends the closing fence's line.
 export function findFrontMatter(text) {
-  const head = text.slice(0, MAX_FRONT_MATTER_LENGTH);
-  const contentFrom = OPENING_FENCE_PATTERN.exec(head)?.[0].length;
+  const leadingText = text.slice(0, MAX_FRONT_MATTER_LENGTH);
+  const contentFrom = OPENING_FENCE_PATTERN.exec(leadingText)?.[0].length;
   const closingFence =
-    contentFrom && matchFrom(CLOSING_FENCE_PATTERN, head, contentFrom - 1);
+    contentFrom &&
+    matchFrom(CLOSING_FENCE_PATTERN, leadingText, contentFrom - 1);
   if (!closingFence) {
     return null;
   }
@@ -74,11 +75,11 @@ function isStaleFragment(fragment) {
 }
 
 function wrapParse(parse, input, fragments, ranges) {
-  const headLength = Math.min(ranges[0].to, MAX_FRONT_MATTER_LENGTH);
+  const leadingLength = Math.min(ranges[0].to, MAX_FRONT_MATTER_LENGTH);
   const range =
     ranges[0].from === 0 &&
-    input.read(0, Math.min(headLength, FENCE.length)) === FENCE &&
-    findFrontMatter(input.read(0, headLength));
+    input.read(0, Math.min(leadingLength, FENCE.length)) === FENCE &&
+    findFrontMatter(input.read(0, leadingLength));
   if (range && isStaleFragment(fragments[0])) {
     const parser = parsersByDocumentType.get(fragments[0].tree.type);
     if (parser) {

@@ -3,6 +3,7 @@ import {normalizeTagName} from './tags';
 
 const TAGS_KEY_PATTERN = /^tags$/i;
 const TAG_WORD_PATTERN = /[^\s,#]+/g;
+const TAG_PHRASE_PATTERN = /[^\s,#]+(?: +[^\s,#]+)*/g;
 // Aliases can form cycles or expand exponentially when the map is stored.
 const LOAD_OPTIONS = {maxAliases: 0};
 
@@ -62,9 +63,7 @@ export function findFrontMatterTags(yamlText) {
   return findTagScalars(yamlText).flatMap(
     ({valueStart, valueEnd, isListItem}) => {
       const value = yamlText.slice(valueStart, valueEnd);
-      const pattern = isListItem
-        ? /[^\s,#]+(?: +[^\s,#]+)*/g
-        : TAG_WORD_PATTERN;
+      const pattern = isListItem ? TAG_PHRASE_PATTERN : TAG_WORD_PATTERN;
       return [...value.matchAll(pattern)]
         .map(match => ({
           name: normalizeTagName(match[0]),

@@ -22,12 +22,13 @@ function parseHighlightDelimiter(context, characterCode, from) {
   while (context.char(to) === EQUALS_SIGN) {
     to++;
   }
-  const before = from > context.offset ? context.slice(from - 1, from) : '';
-  const after = context.slice(to, to + 1);
-  const canOpen = isFlanking(after, before);
+  const previousCharacter =
+    from > context.offset ? context.slice(from - 1, from) : '';
+  const nextCharacter = context.slice(to, to + 1);
+  const canOpen = isFlanking(nextCharacter, previousCharacter);
   // Lezer searches all earlier delimiters for each closer that has no opener.
   const canClose =
-    isFlanking(before, after) &&
+    isFlanking(previousCharacter, nextCharacter) &&
     context.findOpeningDelimiter(HIGHLIGHT_DELIMITER) !== null;
   if (canOpen || canClose) {
     const markFrom = canClose ? from : to - 2;

@@ -131,7 +131,7 @@ function parseReferences(text) {
   };
 }
 
-// A rename asks about one text several times in a row.
+// A rename calls findReferences with the same text several times in a row.
 let lastParse = null;
 
 // Returns {links, images, tags}, outside code and comments. A link or an image is

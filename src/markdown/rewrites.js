@@ -54,7 +54,7 @@ function createPathChange(text, reference, path) {
 }
 
 // The path from a sheet to `targetPath`, in the form that `oldPath` has.
-function getPathLike(oldPath, sheetPath, targetPath) {
+function formatPathInStyleOf(oldPath, sheetPath, targetPath) {
   if (oldPath.startsWith('/')) {
     return `/${targetPath}`;
   }
@@ -114,7 +114,7 @@ export function createMoveRewriter({sheetPaths, fromPath, toPath}) {
     }
     const newName = newResolver.getLinkName(targetPath, newSheetPath, name);
     if (!isValidWikiName(newName)) {
-      const path = getPathLike('', newSheetPath, targetPath);
+      const path = formatPathInStyleOf('', newSheetPath, targetPath);
       return [convertToMarkdownLink(reference, path)];
     }
     const extension =
@@ -137,8 +137,8 @@ export function createMoveRewriter({sheetPaths, fromPath, toPath}) {
     }
     const oldTargetPath =
       oldResolver.resolveLink(link, sheetPath)?.path ?? writtenPath;
-    const oldPath = getPathLike(name, sheetPath, oldTargetPath);
-    const newPath = getPathLike(
+    const oldPath = formatPathInStyleOf(name, sheetPath, oldTargetPath);
+    const newPath = formatPathInStyleOf(
       name,
       getNewPath(sheetPath),
       getNewPath(oldTargetPath),

@@ -9,10 +9,10 @@ const CJK_TERMINATOR_PATTERN = /[。！？｡]/;
 const ABBREVIATION_PATTERN =
   /\b(?:Mrs?|Ms|Messrs|Dr|Prof|Rev|St|Mt|Capt|Col|Gen|Lt|Sgt|vs|cf|[Ee]\.g|[Ii]\.e)$/;
 const MAX_ABBREVIATION_LENGTH = 7;
-const NON_SPACE_PATTERN = /\S/g;
+const NON_WHITESPACE_PATTERN = /\S/g;
 
-function findNonSpace(text, index) {
-  return matchFrom(NON_SPACE_PATTERN, text, index)?.index ?? text.length;
+function findNonWhitespace(text, index) {
+  return matchFrom(NON_WHITESPACE_PATTERN, text, index)?.index ?? text.length;
 }
 
 // text[from, to) is a terminator, and `nextIndex` is the next non-space index.
@@ -36,11 +36,11 @@ function endsSentence(text, from, to, nextIndex) {
 // The sentences of one block as {from, to}, without the space between them.
 export function findSentenceRanges(blockText) {
   const ranges = [];
-  let from = findNonSpace(blockText, 0);
+  let from = findNonWhitespace(blockText, 0);
   let match = matchFrom(TERMINATOR_PATTERN, blockText, from);
   while (match) {
     const to = match.index + match[0].length;
-    const nextIndex = findNonSpace(blockText, to);
+    const nextIndex = findNonWhitespace(blockText, to);
     if (endsSentence(blockText, match.index, to, nextIndex)) {
       ranges.push({from, to});
       from = nextIndex;

@@ -4,7 +4,7 @@ const TASK_BOX_PATTERN = /^\[([ xX])\](?:[ \t]+|$)/;
 
 // Removes the box from the inline token at `index` and returns its state as
 // {isChecked}, or returns null if that token does not start a task.
-export function takeTaskBox(tokens, index) {
+export function extractTaskBox(tokens, index) {
   const match =
     tokens[index - 2]?.type === 'list_item_open' &&
     tokens[index - 1].type === 'paragraph_open' &&
@@ -21,7 +21,7 @@ export function installTaskBoxes(markdownIt) {
   markdownIt.core.ruler.before('inline', 'task_box_source', ({tokens}) => {
     tokens.forEach((token, index) => {
       if (token.type === 'inline') {
-        token.meta = takeTaskBox(tokens, index);
+        token.meta = extractTaskBox(tokens, index);
       }
     });
   });

@@ -3,7 +3,7 @@
 import {Parser} from 'htmlparser2';
 import {createMarkdownIt} from './markdown_it';
 import {repairTableRows} from './table_rows';
-import {takeTaskBox} from './task_boxes';
+import {extractTaskBox} from './task_boxes';
 
 const CHUNK_LENGTH = 16000;
 // Text without any of these is its own plain text and needs no inline parsing.
@@ -33,8 +33,8 @@ function getHtmlText(html) {
   new Parser({
     onopentagname: name => handleTag(name, true),
     onclosetag: name => handleTag(name, false),
-    ontext(data) {
-      text += isHidden ? '' : data;
+    ontext(nodeText) {
+      text += isHidden ? '' : nodeText;
     },
   }).end(html);
   return text
@@ -135,7 +135,7 @@ function collectBlocks(tokens, tokenCount, getLineOffset) {
   for (let index = 0; index < tokenCount; index++) {
     const token = tokens[index];
     if (TEXT_BLOCK_TYPES.has(token.type)) {
-      takeTaskBox(tokens, index);
+      extractTaskBox(tokens, index);
       const parent = tokens[index - 1];
       const heading =
         parent?.type === 'heading_open'

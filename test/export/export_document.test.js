@@ -38,23 +38,30 @@ it.each([
 describe('a long export', () => {
   const text = 'Text.\n\n'.repeat(20);
 
-  it('reports rising progress up to 1', async () => {
-    accelerateClock();
+  async function listProgressFractions() {
     const fractions = [];
-
     await runExport(text, {
       formatId: 'word',
       onProgress: fraction => fractions.push(fraction),
     });
+    return fractions;
+  }
+
+  beforeEach(accelerateClock);
+
+  it('reports progress that never decreases', async () => {
+    const fractions = await listProgressFractions();
 
     expect(fractions).toEqual(
       [...fractions].sort((first, second) => first - second),
     );
-    expect(fractions.pop()).toBeGreaterThan(0.95);
+  });
+
+  it('ends with progress near 1', async () => {
+    expect((await listProgressFractions()).pop()).toBeGreaterThan(0.95);
   });
 
   it('lets a timer run before it ends', async () => {
-    accelerateClock();
     const events = [];
     setTimeout(() => events.push('timer'), 0);
 
@@ -65,7 +72,6 @@ describe('a long export', () => {
   });
 
   it('stops at the first step after a cancellation', async () => {
-    accelerateClock();
     const controller = new AbortController();
     const onProgress = jest.fn(() => controller.abort());
 
@@ -108,7 +114,7 @@ describe('buildExcerpt', () => {
     expect(readText).not.toHaveBeenCalled();
   });
 
-  it('finds a sheet of only comments empty', async () => {
+  it('reports a sheet of only comments as empty', async () => {
     expect(
       (await buildExcerpt({source: createSource('%%a%%'), formatId: 'pdf'}))
         .isEmpty,
@@ -136,7 +142,7 @@ describe('any mix of Markdown and unbalanced HTML', () => {
     ],
     ...[
       '![](p)',
-      '![](gone)',
+      '![](missing)',
       '<img src="p">',
       '[^n]',
       '<a href="https://a.example">',

@@ -56,25 +56,32 @@ it('ends no page with a heading', async () => {
   );
 });
 
-it('starts each chapter of a Book on a new Letter page', async () => {
-  const pages = await printPages('# One\n\na\n\n# Two\n\nb', {
-    styleId: 'book',
-    paperSize: 'letter',
+describe('two chapters of a Book on Letter paper', () => {
+  let pages;
+
+  beforeAll(async () => {
+    pages = await printPages('# One\n\na\n\n# Two\n\nb', {
+      styleId: 'book',
+      paperSize: 'letter',
+    });
   });
 
-  expect(
-    pages.map(({text, width, height}) => [
-      text.match(/One|Two/g),
-      width,
-      height,
-    ]),
-  ).toEqual([
-    [['One'], 612, 792],
-    [['Two'], 612, 792],
-  ]);
+  it('start a page each', () => {
+    expect(pages.map(page => page.text.match(/One|Two/g))).toEqual([
+      ['One'],
+      ['Two'],
+    ]);
+  });
+
+  it('have pages of 612 by 792 points', () => {
+    expect(pages).toMatchObject([
+      {width: 612, height: 792},
+      {width: 612, height: 792},
+    ]);
+  });
 });
 
-it('lets nothing run past the side of the page', async () => {
+it('has no horizontal overflow', async () => {
   const word = 'w'.repeat(300);
   const text = `# ${word}\n\n${word}\n\n    ${word}\n\n${`|${word}`.repeat(
     12,

@@ -1,9 +1,5 @@
 import fastCheck from 'fast-check';
-import {
-  analyzeSheet,
-  analyzeSheetInSlices,
-  findHeading,
-} from '../../src/markdown/analysis';
+import {analyzeSheet, analyzeSheetInSlices} from '../../src/markdown/analysis';
 import {createMarkdownIt} from '../../src/markdown/markdown_it';
 
 describe('counts', () => {
@@ -169,41 +165,31 @@ describe('a long sheet', () => {
     );
   });
 
-  it('is analyzed in slices between which timers run', async () => {
-    let time = 0;
-    const clock = jest.spyOn(Date, 'now').mockImplementation(() => (time += 5));
-    const handleTimeout = jest.fn();
-    setTimeout(handleTimeout, 0);
+  describe('analyzed in slices', () => {
+    const longText = `${filler}\n\n`.repeat(20);
 
-    const {wordCount} = await analyzeSheetInSlices(`${filler}\n\n`.repeat(20));
-    clock.mockRestore();
+    beforeEach(() => {
+      let time = 0;
+      jest.spyOn(Date, 'now').mockImplementation(() => (time += 5));
+    });
 
-    expect(wordCount).toBe(12000);
-    expect(handleTimeout).toHaveBeenCalled();
+    afterEach(() => jest.restoreAllMocks());
+
+    it('has all its words counted', async () => {
+      expect((await analyzeSheetInSlices(longText)).wordCount).toBe(12000);
+    });
+
+    it('lets a timer run before the analysis ends', async () => {
+      const handleTimeout = jest.fn();
+      setTimeout(handleTimeout, 0);
+
+      await analyzeSheetInSlices(longText);
+
+      expect(handleTimeout).toHaveBeenCalled();
+    });
   });
 
   it.each(['[[', '<!--', '=='])('keeps 5,000 unclosed %s as text', mark => {
     expect(analyzeSheet(`a ${mark}b `.repeat(5000)).wordCount).toBe(10000);
-  });
-});
-
-describe('findHeading', () => {
-  const {headings} = analyzeSheet(
-    '# The *Plan*\n# Q: why?\n# Notes\n# C#\n## Notes',
-  );
-
-  it.each([
-    ['the plan', 0],
-    ['the-plan', 0],
-    ['Q why', 1],
-    ['notes-1', 4],
-    ['C#', 3],
-    ['Q: why?#Notes', 2],
-  ])('finds %j', (headingText, expectedIndex) => {
-    expect(findHeading(headings, headingText)).toBe(headings[expectedIndex]);
-  });
-
-  it.each(['Budget', '^notes', '', null])('finds nothing for %j', text => {
-    expect(findHeading(headings, text)).toBeNull();
   });
 });

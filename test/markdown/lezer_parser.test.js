@@ -3,7 +3,7 @@ import {parseCode} from '@lezer/markdown';
 import fastCheck from 'fast-check';
 import {lezerParser} from '../../src/markdown/lezer_parser';
 import {applyChanges} from '../../src/markdown/rewrites';
-import {getNodeTexts, listNodes} from './lezer_reading';
+import {getNodeTexts, listNodes} from './lezer_support';
 
 // Lezer reuses only fragments that are longer than 128 characters.
 const FILLER = 'A paragraph that is long enough to be reused.\n\n'.repeat(4);

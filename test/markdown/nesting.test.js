@@ -1,5 +1,5 @@
 import {analyzeSheet} from '../../src/markdown/analysis';
-import {getNodeTexts, readWithLezer} from './lezer_reading';
+import {getNodeTexts, readWithLezer} from './lezer_support';
 
 const DEEP_LIST = Array.from(
   {length: 60},

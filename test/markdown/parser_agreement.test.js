@@ -1,5 +1,5 @@
 import {analyzeSheet} from '../../src/markdown/analysis';
-import {readWithLezer} from './lezer_reading';
+import {readWithLezer} from './lezer_support';
 
 function readWithMarkdownIt(text) {
   const {tags, links, headings} = analyzeSheet(text);

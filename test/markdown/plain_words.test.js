@@ -2,7 +2,7 @@ import {parser} from '@lezer/markdown';
 import fastCheck from 'fast-check';
 import {DIALECT_EXTENSIONS, lezerParser} from '../../src/markdown/lezer_parser';
 import {PLAIN_WORDS_EXTENSION} from '../../src/markdown/plain_words';
-import {listNodes} from './lezer_reading';
+import {listNodes} from './lezer_support';
 
 const FRAGMENTS = [
   ...[

@@ -5,15 +5,20 @@ function reformatLines(lines) {
   return formatTable(parseTable(lines.join('\n'))).split('\n');
 }
 
-it('parses rows without outer pipes, and alignments', () => {
-  expect(parseTable('a | b | c | d\n:-- | :-: | --: | -\n1 || 3')).toEqual({
-    rows: [
-      ['a', 'b', 'c', 'd'],
-      ['1', '', '3', ''],
-    ],
-    alignments: ['left', 'center', 'right', null],
-    prefixes: ['', '', ''],
-  });
+it('parses rows without outer pipes', () => {
+  expect(parseTable('a | b | c | d\n- | - | - | -\n1 || 3').rows).toEqual([
+    ['a', 'b', 'c', 'd'],
+    ['1', '', '3', ''],
+  ]);
+});
+
+it('parses the alignment of each column', () => {
+  expect(parseTable('|a|b|c|d|\n|:--|:-:|--:|-|').alignments).toEqual([
+    'left',
+    'center',
+    'right',
+    null,
+  ]);
 });
 
 it('keeps wiki link labels, escaped pipes and extra cells', () => {

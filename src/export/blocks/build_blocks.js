@@ -52,7 +52,10 @@ function createBlockBuilder(options) {
   }
 
   function visitList(element, context) {
-    const getMarker = listTable.createMarkerSource(element, context.listDepth);
+    const getMarker = listTable.createMarkerGenerator(
+      element,
+      context.listDepth,
+    );
     const isLoose = element.children.some(item =>
       item.children?.some(child => child.name === 'p'),
     );

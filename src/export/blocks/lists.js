@@ -1,4 +1,5 @@
-import {findElements, hasClass, parseBoundedInteger} from '../document/dom';
+import {DomUtils} from 'htmlparser2';
+import {hasClass, parseBoundedInteger} from '../document/dom';
 import {LIST_INDENT} from '../styles/paragraph_styles';
 
 // Word and RTF lists have exactly nine levels.
@@ -40,7 +41,7 @@ export function createListTable() {
   }
 
   // Returns a function that gives the marker of each item of `element` in turn.
-  function createMarkerSource(element, depth) {
+  function createMarkerGenerator(element, depth) {
     const level = Math.min(depth, LIST_LEVELS.length - 1);
     if (element.name === 'ol') {
       const list = addNumberedList(element, level);
@@ -59,15 +60,16 @@ export function createListTable() {
     };
   }
 
-  return {lists, createMarkerSource};
+  return {lists, createMarkerGenerator};
 }
 
 function getBulletKind(item) {
   if (!hasClass(item, 'task')) {
     return 'bullet';
   }
-  const [box] = findElements(item.children, element =>
-    hasClass(element, 'task-box'),
+  const box = DomUtils.findOne(
+    element => hasClass(element, 'task-box'),
+    item.children,
   );
   return 'data-checked' in box.attribs ? 'doneTask' : 'openTask';
 }

@@ -1,6 +1,10 @@
 import {isRightToLeft} from '../../utils/text_direction';
 import {MARKER_INDENT} from './lists';
-import {collapseSpace, createPreformattedRuns, trimFinalSpace} from './runs';
+import {
+  collapseWhitespace,
+  createPreformattedRuns,
+  trimTrailingSpace,
+} from './runs';
 
 const BODY_STYLE_IDS = ['BodyText', 'FirstParagraph'];
 const SPACED_STYLE_PATTERN = /^(Heading|SceneBreak)/;
@@ -50,7 +54,7 @@ export function createParagraphCollector(style) {
 
   function closeParagraph() {
     if (paragraph) {
-      trimFinalSpace(paragraph.runs);
+      trimTrailingSpace(paragraph.runs);
       const firstText = paragraph.runs.find(run => run.text)?.text ?? '';
       paragraph.isRightToLeft = isRightToLeft(firstText);
       paragraph = null;
@@ -65,7 +69,7 @@ export function createParagraphCollector(style) {
   }
 
   function addText(text, context) {
-    const collapsedText = collapseSpace(text, paragraph?.runs ?? []);
+    const collapsedText = collapseWhitespace(text, paragraph?.runs ?? []);
     if (collapsedText !== '') {
       addRun(
         {type: 'text', text: collapsedText, format: context.format},

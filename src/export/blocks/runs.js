@@ -28,7 +28,7 @@ export function getInnerFormat(element, format) {
 }
 
 // Collapses white space as a browser does. `runs` precede `text`.
-export function collapseSpace(text, runs) {
+export function collapseWhitespace(text, runs) {
   const lastRun = runs[runs.length - 1];
   const followsSpace =
     !lastRun || lastRun.type === 'break' || lastRun.text?.endsWith(' ');
@@ -38,7 +38,7 @@ export function collapseSpace(text, runs) {
     : collapsedText;
 }
 
-export function trimFinalSpace(runs) {
+export function trimTrailingSpace(runs) {
   const lastRun = runs[runs.length - 1];
   if (lastRun?.text === ' ') {
     runs.pop();
@@ -58,9 +58,10 @@ export function createPreformattedRuns(text, format) {
 
 // `width` and `height` are the displayed size in points, after any rotation.
 export function createImageRun({element, image, format, maxWidth, maxHeight}) {
-  const isSideways = image.rotation % 180 !== 0;
-  const pixelWidth = isSideways ? image.height : image.width;
-  const aspectRatio = pixelWidth / (isSideways ? image.width : image.height);
+  const areAxesSwapped = image.rotation % 180 !== 0;
+  const pixelWidth = areAxesSwapped ? image.height : image.width;
+  const aspectRatio =
+    pixelWidth / (areAxesSwapped ? image.width : image.height);
   const width = Math.min(
     Number(element.attribs.width ?? pixelWidth) * POINTS_PER_PIXEL,
     maxWidth,
@@ -73,8 +74,8 @@ export function createImageRun({element, image, format, maxWidth, maxHeight}) {
     description: element.attribs.alt,
     width,
     height,
-    unrotatedWidth: isSideways ? height : width,
-    unrotatedHeight: isSideways ? width : height,
+    unrotatedWidth: areAxesSwapped ? height : width,
+    unrotatedHeight: areAxesSwapped ? width : height,
     format,
   };
 }

@@ -1,5 +1,5 @@
 import {DomUtils} from 'htmlparser2';
-import {findElements, hasClass, isBlankText, isHeading} from './dom';
+import {hasClass, isBlankText, isHeading} from './dom';
 import {numberFootnotes} from './footnotes';
 import {createImageEmbedder} from './images';
 import {resolveLinks} from './links';
@@ -59,9 +59,9 @@ export async function buildContent({
     // A note's text belongs to the sheet only once it is cited.
     const firstNoteIndex = notes.length;
     numberFootnotes(root.children, noteElements, notes);
-    const elements = findElements(
-      [...root.children, ...notes.slice(firstNoteIndex)],
+    const elements = DomUtils.findAll(
       () => true,
+      [...root.children, ...notes.slice(firstNoteIndex)],
     );
     const filterByTag = tagName =>
       elements.filter(element => element.name === tagName);

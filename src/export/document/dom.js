@@ -15,10 +15,6 @@ export function createElement(tagName, attributes = {}, children = []) {
   return element;
 }
 
-export function findElements(nodes, isMatch) {
-  return DomUtils.findAll(isMatch, nodes);
-}
-
 export function isHeading(node) {
   return HEADING_TAG_PATTERN.test(node.name ?? '');
 }

@@ -1,8 +1,8 @@
 import {DomUtils} from 'htmlparser2';
-import {createElement, findElements, hasClass} from './dom';
+import {createElement, hasClass} from './dom';
 
-function findReferences(nodes) {
-  return findElements(nodes, element => 'data-note' in element.attribs);
+function findPlaceholders(nodes) {
+  return DomUtils.findAll(element => 'data-note' in element.attribs, nodes);
 }
 
 function createReference(number, isFirst) {
@@ -55,7 +55,7 @@ export function numberFootnotes(bodyNodes, noteElements, notes) {
   // first cited from a note is also cited in the body, after its parent.
   function citeNestedNotes(noteElement, bodyReference) {
     let lastReference = bodyReference;
-    for (const placeholder of findReferences(noteElement.children)) {
+    for (const placeholder of findPlaceholders(noteElement.children)) {
       const label = placeholder.attribs['data-note'];
       if (!numbersByLabel.has(label)) {
         const reference = createReference(addNote(label), true);
@@ -74,7 +74,7 @@ export function numberFootnotes(bodyNodes, noteElements, notes) {
     }
   }
 
-  for (const placeholder of findReferences(bodyNodes)) {
+  for (const placeholder of findPlaceholders(bodyNodes)) {
     const firstNewIndex = notes.length;
     let lastReference = citeNote(placeholder);
     for (let index = firstNewIndex; index < notes.length; index++) {
@@ -82,8 +82,9 @@ export function numberFootnotes(bodyNodes, noteElements, notes) {
     }
   }
   if (numbersByLabel.size > 0) {
-    findElements([...bodyNodes, ...noteElements.values()], getCitation).forEach(
-      separateReferences,
-    );
+    DomUtils.findAll(getCitation, [
+      ...bodyNodes,
+      ...noteElements.values(),
+    ]).forEach(separateReferences);
   }
 }

@@ -8,7 +8,7 @@ const ORIENTATION_TAG = 0x0112;
 const EXIF_ENTRY_LENGTH = 12;
 
 // By EXIF orientation: mirror horizontally, then rotate clockwise.
-const UPRIGHT = {rotation: 0, isMirrored: false};
+const DEFAULT_ORIENTATION = {rotation: 0, isMirrored: false};
 const ORIENTATIONS = {
   2: {rotation: 0, isMirrored: true},
   3: {rotation: 180, isMirrored: false},
@@ -30,7 +30,7 @@ function readOrientation(view, tiffOffset) {
       return ORIENTATIONS[view.getUint16(entryOffset + 8, isLittleEndian)];
     }
   }
-  return UPRIGHT;
+  return DEFAULT_ORIENTATION;
 }
 
 function readJpegGeometry(view) {
@@ -81,10 +81,9 @@ function removeRange(bytes, [startOffset, endOffset]) {
   ]);
 }
 
-// Returns {bytesWithoutExif, width, height, rotation, isMirrored}, with the size in stored
-// pixels, or null for a damaged header. Word processors
-// disagree on whether EXIF data turns the image, so the writers state the
-// rotation themselves.
+// Returns {bytesWithoutExif, width, height, rotation, isMirrored}, with the size in
+// stored pixels, or null for a damaged header. Word processors differ in whether
+// they apply the EXIF orientation, so the writers state the rotation themselves.
 export function readImageGeometry(bytes, mimeType) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   try {
@@ -93,7 +92,7 @@ export function readImageGeometry(bytes, mimeType) {
       return null;
     }
     return {
-      ...UPRIGHT,
+      ...DEFAULT_ORIENTATION,
       ...geometry,
       bytesWithoutExif: exifRange ? removeRange(bytes, exifRange) : bytes,
     };

@@ -11,18 +11,19 @@ const PADDING_LENGTH = 3;
 const MAX_UNBROKEN_LENGTH = 20;
 const IMAGE_LENGTH = 20;
 
-function addValues(values) {
+function sumValues(values) {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-// Moves a caption, and anything else that is in no cell, before the table.
-function takeChildren(parent, tagNames, table) {
+// Returns the children of `parent` that have one of `tagNames`, and moves any other
+// content, such as a caption, before `table`.
+function extractChildren(parent, tagNames, table) {
   return getContentChildren(parent).flatMap(child => {
     if (tagNames.includes(child.name)) {
       return [child];
     }
     if (ROW_GROUP_TAGS.includes(child.name)) {
-      return takeChildren(child, tagNames, table);
+      return extractChildren(child, tagNames, table);
     }
     if (child.name === 'caption') {
       child.name = 'figcaption';
@@ -34,11 +35,11 @@ function takeChildren(parent, tagNames, table) {
 
 // A cell that spans rows or columns is followed by empty cells instead.
 function buildGrid(table) {
-  const rows = takeChildren(table, ['tr'], table);
+  const rows = extractChildren(table, ['tr'], table);
   const grid = rows.map(() => []);
   rows.forEach((row, rowIndex) => {
     let columnIndex = 0;
-    for (const cell of takeChildren(row, CELL_TAGS, table)) {
+    for (const cell of extractChildren(row, CELL_TAGS, table)) {
       const {colspan, rowspan, ...attributes} = cell.attribs;
       const columnSpan = parseBoundedInteger(colspan, 1, MAX_SPAN) ?? 1;
       const rowSpan = parseBoundedInteger(rowspan, 1, MAX_SPAN) ?? 1;
@@ -83,21 +84,28 @@ function measureColumn(grid, columnIndex) {
       wordLength = Math.max(wordLength, word.length);
     }
   }
-  const minimum = Math.min(wordLength, MAX_UNBROKEN_LENGTH);
-  return {minimum: minimum + PADDING_LENGTH, extra: textLength - minimum};
+  const unbrokenLength = Math.min(wordLength, MAX_UNBROKEN_LENGTH);
+  return {
+    minLength: unbrokenLength + PADDING_LENGTH,
+    wrappableLength: textLength - unbrokenLength,
+  };
 }
 
-// Each column gets room for its longest word, and a share of the rest.
+// Each column gets the length of its longest word, and a share of the remaining line.
 function getColumnPercentages(grid) {
   const columns = grid[0].map((_, index) => measureColumn(grid, index));
-  const spareLength =
-    LINE_LENGTH - addValues(columns.map(({minimum}) => minimum));
-  const extraLength = addValues(columns.map(({extra}) => extra));
-  const extraRatio = Math.min(Math.max(spareLength, 0) / (extraLength || 1), 1);
-  const lengths = columns.map(
-    ({minimum, extra}) => minimum + extra * extraRatio,
+  const spareLength = Math.max(
+    LINE_LENGTH - sumValues(columns.map(column => column.minLength)),
+    0,
   );
-  const totalLength = addValues(lengths);
+  const wrappableLength = sumValues(
+    columns.map(column => column.wrappableLength),
+  );
+  const growthRatio = Math.min(spareLength / (wrappableLength || 1), 1);
+  const lengths = columns.map(
+    column => column.minLength + column.wrappableLength * growthRatio,
+  );
+  const totalLength = sumValues(lengths);
   return lengths.map(length => (100 * length) / totalLength);
 }
 

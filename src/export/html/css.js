@@ -54,11 +54,11 @@ function formatBorder({side, width, color}) {
 export function formatTextDeclarations(properties) {
   const {font, size, color, lineSpacing, isBold, isItalic, alignment} =
     properties;
-  return `font:${isItalic ? 'italic ' : ''}${isBold ? 700 : 400} ${size}pt/${(
-    lineSpacing * SINGLE_LINE_HEIGHT
-  ).toFixed(3)} ${getFontFamily(
-    font,
-  )};color:${color};text-align:${alignment.replace('left', 'start')};`;
+  const fontStyle = `${isItalic ? 'italic ' : ''}${isBold ? 700 : 400}`;
+  const lineHeight = (lineSpacing * SINGLE_LINE_HEIGHT).toFixed(3);
+  const fontFamily = getFontFamily(font);
+  const textAlign = alignment.replace('left', 'start');
+  return `font:${fontStyle} ${size}pt/${lineHeight} ${fontFamily};color:${color};text-align:${textAlign};`;
 }
 
 function formatParagraphRule(selector, properties) {
@@ -85,17 +85,15 @@ function formatParagraphRule(selector, properties) {
 function formatTableRules(style) {
   const formatCellBorders = row =>
     getCellBorders(style, row).map(formatBorder).join('');
+  const margin = `${style.blockSpacing}pt 0 ${style.blockSpacing * 1.5}pt`;
+  const padding = `${CELL_PADDING.vertical}pt ${CELL_PADDING.horizontal}pt`;
+  const headerBackground = style.tableHeader.background ?? 'none';
+  const headerBorders = formatCellBorders({isHeader: true, isFirstRow: true});
   return `
-table{width:100%;margin:${style.blockSpacing}pt 0 ${
-    style.blockSpacing * 1.5
-  }pt;border-collapse:collapse;table-layout:fixed}
+table{width:100%;margin:${margin};border-collapse:collapse;table-layout:fixed}
 tr{break-inside:avoid}
-th,td{padding:${CELL_PADDING.vertical}pt ${
-    CELL_PADDING.horizontal
-  }pt;vertical-align:top;${formatCellBorders({})}}
-thead th{background:${
-    style.tableHeader.background ?? 'none'
-  };${formatCellBorders({isHeader: true, isFirstRow: true})}}
+th,td{padding:${padding};vertical-align:top;${formatCellBorders({})}}
+thead th{background:${headerBackground};${headerBorders}}
 tbody tr:last-child>*{${formatCellBorders({isLastRow: true})}}`;
 }
 
@@ -108,8 +106,13 @@ export function formatFontFaces(style) {
 
 export function formatContentCss(style) {
   const paragraphStyles = getParagraphStyles(style);
-  const {blockSpacing, sceneBreak} = style;
+  const {blockSpacing, linkColor, ruleColor, sceneBreak} = style;
   const inlineCode = getInlineCodeStyle(style);
+  const codeFontFamily = getFontFamily(inlineCode.font);
+  const notesMargin = blockSpacing * 2.5;
+  const sceneBreakRule = sceneBreak
+    ? `hr::before{content:${quoteCssString(sceneBreak)};white-space:pre}`
+    : '';
   const paragraphRules = Object.entries(SELECTORS_BY_STYLE_ID).map(
     ([styleId, selector]) =>
       formatParagraphRule(selector, paragraphStyles[styleId]),
@@ -123,19 +126,11 @@ ${paragraphRules.join('\n')}
 p,li,th,td,h1,h2,h3,h4,h5,h6{unicode-bidi:plaintext}
 [align=center]{text-align:center!important}
 [align=right]{text-align:right!important}
-${
-  sceneBreak
-    ? `hr::before{content:${quoteCssString(sceneBreak)};white-space:pre}`
-    : ''
-}
-a{color:${
-    style.linkColor
-  };text-decoration-thickness:.5pt;text-underline-offset:.15em}
+${sceneBreakRule}
+a{color:${linkColor};text-decoration-thickness:.5pt;text-underline-offset:.15em}
 mark{color:inherit;background:${HIGHLIGHT_COLOR}}
 sup,sub{font-size:.72em;line-height:0}
-code,kbd,samp,tt{font-family:${getFontFamily(inlineCode.font)};font-size:${
-    inlineCode.scale
-  }em}
+code,kbd,samp,tt{font-family:${codeFontFamily};font-size:${inlineCode.scale}em}
 code,pre{font-variant-ligatures:none}
 pre{white-space:pre-wrap;tab-size:4}
 pre code{font:inherit}
@@ -148,9 +143,7 @@ ul>.task>.task-box,ul>.task>p>.task-box{display:inline-block;width:16pt;margin-i
 img{max-width:100%;object-fit:contain;vertical-align:middle}
 .figure,figure,img{break-inside:avoid}
 .note-reference a{color:inherit;text-decoration:none}
-.notes{margin-top:${
-    blockSpacing * 2.5
-  }pt;padding-top:8pt;border-top:.5pt solid ${style.ruleColor}}
+.notes{margin-top:${notesMargin}pt;padding-top:8pt;border-top:.5pt solid ${ruleColor}}
 .notes p{margin:0 0 3pt}
 ${formatTableRules(style)}`;
 }
@@ -174,24 +167,23 @@ export function formatPrintCss({style, layout, title}) {
   const {width, height, margins} = layout;
   const {edge, alignment} = style.pageNumber;
   const prefix = quoteCssString(getPageNumberPrefix(style, title));
-  return `
-@page{size:${width}pt ${height}pt;margin:${margins.top}pt ${margins.right}pt ${
-    margins.bottom
-  }pt ${margins.left}pt;
-@${edge}-${alignment}{content:${prefix} counter(page);${formatTextDeclarations(
+  const margin = `${margins.top}pt ${margins.right}pt ${margins.bottom}pt ${margins.left}pt`;
+  const declarations = formatTextDeclarations(
     getParagraphStyles(style).PageNumber,
-  )}}}
+  );
+  return `
+@page{size:${width}pt ${height}pt;margin:${margin};
+@${edge}-${alignment}{content:${prefix} counter(page);${declarations}}}
 @media print{${formatPaginationCss({style, layout, breakValue: 'page'})}}`;
 }
 
 // A browser shows the file as one column, enlarged to a screen's reading size.
 export function formatScreenCss({contentWidth}) {
+  const maxWidth = Math.round(contentWidth);
   return `
 @media screen{
 html{background:${PAPER_COLOR}}
-main{max-width:${Math.round(
-    contentWidth,
-  )}pt;margin:0 auto;padding:24pt 16pt 48pt}
+main{max-width:${maxWidth}pt;margin:0 auto;padding:24pt 16pt 48pt}
 main>:first-child{margin-top:0}
 }
 @media screen and (min-width:900px){main{zoom:1.2}}`;

@@ -22,8 +22,8 @@ const main = document.querySelector('main');
 const VIEW_MARGIN = 20;
 
 function layOutPages() {
-  const pitch = main.offsetWidth + parseFloat(getComputedStyle(main).columnGap);
-  const pageCount = Math.ceil(main.scrollWidth / pitch);
+  const pageStride = main.offsetWidth + parseFloat(getComputedStyle(main).columnGap);
+  const pageCount = Math.ceil(main.scrollWidth / pageStride);
   papers.replaceChildren(...Array.from({length: pageCount}, () => firstPaper.cloneNode(true)));
   const {offsetWidth, offsetHeight} = papers.firstElementChild;
   const scale = Math.min(
@@ -48,6 +48,11 @@ a{pointer-events:none}
 function formatPagedCss({style, layout, backgroundColor}) {
   const {width, height, margins, contentWidth, contentHeight} = layout;
   const {edge} = style.pageNumber;
+  const numberDistance = getPageNumberDistance(margins[edge]);
+  const numberDeclarations = formatTextDeclarations(
+    getParagraphStyles(style).PageNumber,
+  );
+  const columnGap = width - contentWidth + PAGE_GAP;
   return `
 html{background:${backgroundColor};overflow:hidden}
 #viewport{position:fixed;inset:0;display:flex;align-items:center;overflow:auto hidden;scroll-snap-type:x mandatory;scrollbar-width:none}
@@ -55,17 +60,13 @@ html{background:${backgroundColor};overflow:hidden}
 #strip>div{position:absolute;transform-origin:0 0}
 #papers{display:flex;gap:${PAGE_GAP}pt;width:max-content;counter-reset:paper}
 .paper{position:relative;width:${width}pt;height:${height}pt;background:${PAPER_COLOR};box-shadow:0 4pt 28pt #00000024;scroll-snap-align:center;counter-increment:paper}
-.paper div{position:absolute;${edge}:${getPageNumberDistance(
-    margins[edge],
-  )}pt;left:${margins.left}pt;right:${margins.right}pt;${formatTextDeclarations(
-    getParagraphStyles(style).PageNumber,
-  )}}
+.paper div{position:absolute;${edge}:${numberDistance}pt;left:${
+    margins.left
+  }pt;right:${margins.right}pt;${numberDeclarations}}
 .paper div::after{content:counter(paper)}
 main{position:absolute;top:${margins.top}pt;left:${
     margins.left
-  }pt;width:${contentWidth}pt;height:${contentHeight}pt;column-width:${contentWidth}pt;column-gap:${
-    width - contentWidth + PAGE_GAP
-  }pt;column-fill:auto}
+  }pt;width:${contentWidth}pt;height:${contentHeight}pt;column-width:${contentWidth}pt;column-gap:${columnGap}pt;column-fill:auto}
 ${formatPaginationCss({style, layout, breakValue: 'column'})}`;
 }
 
@@ -92,9 +93,8 @@ export function formatPreviewPage({
     });
   }
   const scriptNonce = Math.random().toString(36).slice(2);
-  const paper = `<div class="paper"><div>${escapeHtml(
-    getPageNumberPrefix(style, title),
-  )}</div></div>`;
+  const numberPrefix = escapeHtml(getPageNumberPrefix(style, title));
+  const paper = `<div class="paper"><div>${numberPrefix}</div></div>`;
   return formatHtmlPage({
     title,
     style,

@@ -72,20 +72,18 @@ ${body}
 `;
 }
 
-// Resolves to the page that the PDF engine prints.
-export async function writePrintHtml({content, title, style, layout, task}) {
+// Resolves to the page that the PDF engine prints. `extraCss` ends its style sheet.
+export async function writePrintHtml(
+  {content, title, style, layout, task},
+  extraCss = '',
+) {
   const body = `<main>${await serializeContent(content, task)}</main>`;
-  return formatHtmlPage({
-    title,
-    style,
-    body,
-    css: formatPrintCss({style, layout, title}),
-  });
+  const css = formatPrintCss({style, layout, title}) + extraCss;
+  return formatHtmlPage({title, style, body, css});
 }
 
 // Resolves to the bytes of a self-contained .html file.
-export async function writeHtml({content, title, style, layout, task}) {
-  const body = `<main>${await serializeContent(content, task)}</main>`;
-  const css = formatPrintCss({style, layout, title}) + formatScreenCss(layout);
-  return new TextEncoder().encode(formatHtmlPage({title, style, body, css}));
+export async function writeHtml(input) {
+  const html = await writePrintHtml(input, formatScreenCss(input.layout));
+  return new TextEncoder().encode(html);
 }

@@ -7,7 +7,7 @@ import {
   getInlineCodeStyle,
   HIGHLIGHT_COLOR,
 } from '../styles/paragraph_styles';
-import {escapeRtf, joinWords} from './formatting';
+import {escapeRtf, joinControlWords} from './formatting';
 import {formatImage} from './images';
 
 const NOTE_NUMBER = '{\\super\\chftn}';
@@ -94,7 +94,7 @@ export function createContentWriter({
       paragraphStyles[styleId],
     );
     const rtf = groupRunsByLink(paragraph.runs).map(formatLinkGroup).join('');
-    return joinWords([
+    return joinControlWords([
       '\\pard\\plain',
       isInTable && '\\intbl',
       formatStyle(styleId, {...overrides, startsPage, isRightToLeft}),
@@ -111,7 +111,7 @@ export function createContentWriter({
 
   function formatRow(row, {indent, columnWidths}) {
     const background = row.isHeader && style.tableHeader.background;
-    const cellWords = joinWords([
+    const cellWords = joinControlWords([
       ...getCellBorders(style, row).map(
         border =>
           `\\clbrdr${border.side[0]}${formatter.formatBorderLine(border)}`,
@@ -120,7 +120,7 @@ export function createContentWriter({
     ]);
     const verticalPadding = convertToTwips(CELL_PADDING.vertical);
     let rightEdge = indent;
-    return joinWords([
+    return joinControlWords([
       `\\trowd\\trgaph${convertToTwips(
         CELL_PADDING.horizontal,
       )}\\trleft${convertToTwips(indent)}`,

@@ -28,7 +28,7 @@ export function escapeRtf(text) {
   return text.replace(ESCAPED_CHARACTER_PATTERN, escapeCharacter);
 }
 
-export function joinWords(words) {
+export function joinControlWords(words) {
   return words.filter(Boolean).join('');
 }
 
@@ -64,7 +64,7 @@ export function createFormatter() {
   function formatCharacters(properties) {
     const {font, size, color, highlightColor, letterSpacing, script} =
       properties;
-    return joinWords([
+    return joinControlWords([
       font && `\\f${getFontIndex(font)}`,
       size && `\\fs${Math.round(size * 2)}`,
       color && `\\cf${getColorIndex(color)}`,
@@ -81,7 +81,7 @@ export function createFormatter() {
 
   function formatParagraph(properties) {
     const {background, outlineLevel, alignment} = properties;
-    return joinWords([
+    return joinControlWords([
       properties.isRightToLeft && '\\rtlpar',
       ALIGNMENT_WORDS[
         properties.isRightToLeft && alignment === 'left' ? 'right' : alignment

@@ -1,6 +1,6 @@
 import {toHex} from '@exodus/bytes/hex.js';
 import {convertToTwips} from '../styles/page_layout';
-import {escapeRtf, joinWords} from './formatting';
+import {escapeRtf, joinControlWords} from './formatting';
 
 const BLIP_WORDS = {'image/png': '\\pngblip', 'image/jpeg': '\\jpegblip'};
 const ANGLE_UNITS_PER_DEGREE = 65536;
@@ -15,13 +15,13 @@ export function formatImage({
   unrotatedWidth,
   unrotatedHeight,
 }) {
-  const shapeProperties = joinWords([
+  const shapeProperties = joinControlWords([
     description && formatShapeProperty('wzDescription', escapeRtf(description)),
     image.rotation &&
       formatShapeProperty('rotation', image.rotation * ANGLE_UNITS_PER_DEGREE),
     image.isMirrored && formatShapeProperty('fFlipH', 1),
   ]);
-  return joinWords([
+  return joinControlWords([
     '{\\pict',
     shapeProperties && `{\\*\\picprop${shapeProperties}}`,
     BLIP_WORDS[image.mimeType],

@@ -32,9 +32,8 @@ export function getPageNumberPrefix(style, title) {
   }
   const characters = [...title];
   const ellipsis = characters.length > MAX_RUNNING_TITLE_LENGTH ? '…' : '';
-  return `${characters
-    .slice(0, MAX_RUNNING_TITLE_LENGTH)
-    .join('')}${ellipsis} / `;
+  const shortTitle = characters.slice(0, MAX_RUNNING_TITLE_LENGTH).join('');
+  return `${shortTitle}${ellipsis} / `;
 }
 
 export function convertToTwips(points) {

@@ -9,7 +9,7 @@ const HEADING_LEVELS = [1, 2, 3, 4, 5, 6];
 
 // Every paragraph property that CSS, Word and RTF translate, besides `font`,
 // `size`, `color` and `lineSpacing`.
-const PLAIN_PROPERTIES = {
+const DEFAULT_PROPERTIES = {
   isBold: false,
   isItalic: false,
   isUppercase: false,
@@ -67,8 +67,8 @@ export function getBorderIndent(properties, side) {
   return border ? border.width + border.padding : 0;
 }
 
-// Word processors draw borders outside the indents, which have to make room.
-function indentPastBorders(properties) {
+// Word processors draw borders outside the indents, so each indent grows by its border.
+function addBorderIndents(properties) {
   return {
     ...properties,
     indent: properties.indent + getBorderIndent(properties, 'left'),
@@ -79,7 +79,7 @@ function indentPastBorders(properties) {
 // Expands an export style into its paragraph styles, keyed by Word style id.
 export function getParagraphStyles(style) {
   const {font, size, color, lineSpacing} = style.body;
-  const normal = {...PLAIN_PROPERTIES, font, size, color, lineSpacing};
+  const normal = {...DEFAULT_PROPERTIES, font, size, color, lineSpacing};
   const body = {...normal, ...style.body};
   const block = {
     ...normal,
@@ -102,8 +102,8 @@ export function getParagraphStyles(style) {
         createHeadingStyle(style, normal, level),
       ]),
     ),
-    Quote: indentPastBorders({...block, name: 'Quote', ...style.quote}),
-    SourceCode: indentPastBorders({
+    Quote: addBorderIndents({...block, name: 'Quote', ...style.quote}),
+    SourceCode: addBorderIndents({
       ...block,
       name: 'Source Code',
       lineSpacing: 1.25,

@@ -16,7 +16,7 @@ export function createDrawing({run, drawingId, relationshipId}) {
   // The extent ignores rotation; the effect extent adds or removes the rest.
   const extraWidth = convertToEmus((run.width - unrotatedWidth) / 2);
   const extraHeight = convertToEmus((run.height - unrotatedHeight) / 2);
-  const identity = {
+  const nonVisualAttributes = {
     id: drawingId,
     name: `Picture ${drawingId}`,
     descr: run.description,
@@ -28,7 +28,7 @@ export function createDrawing({run, drawingId, relationshipId}) {
 
   const imageElement = createXml('pic:pic', {}, [
     createXml('pic:nvPicPr', {}, [
-      createXml('pic:cNvPr', identity),
+      createXml('pic:cNvPr', nonVisualAttributes),
       createXml('pic:cNvPicPr'),
     ]),
     createXml('pic:blipFill', {}, [
@@ -53,7 +53,7 @@ export function createDrawing({run, drawingId, relationshipId}) {
         r: extraWidth,
         b: extraHeight,
       }),
-      createXml('wp:docPr', identity),
+      createXml('wp:docPr', nonVisualAttributes),
       createXml('wp:cNvGraphicFramePr', {}, [
         createXml('a:graphicFrameLocks', {noChangeAspect: 1}),
       ]),

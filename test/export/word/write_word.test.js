@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {
   exportWord,
   findXmlElements,
@@ -54,36 +53,41 @@ describe('the package', () => {
     ).toEqual(partNames.map(name => `/${name}`).sort());
   });
 
-  it.each(['document', 'footnotes'])(
-    'resolves the relationships that %s.xml uses',
-    async name => {
-      const {entries, parsePart} = await exportWord(
+  describe.each(['document', 'footnotes'])('%s.xml', name => {
+    let word;
+
+    // The target of the relationship that the first `tagName` element refers to.
+    function getTarget(tagName, attributeName) {
+      const [id] = getXmlValues(
+        word.parsePart(`word/${name}.xml`),
+        tagName,
+        attributeName,
+      );
+      return findXmlElements(
+        word.parsePart(`word/_rels/${name}.xml.rels`),
+        'Relationship',
+      )
+        .find(element => element.getAttribute('Id') === id)
+        .getAttribute('Target');
+    }
+
+    beforeAll(async () => {
+      word = await exportWord(
         '[a](https://a.example) ![](p)[^1]\n\n[^1]: [a](https://a.example) ![](p)',
         {files: {p: createPng(1, 1)}},
       );
-      const root = parsePart(`word/${name}.xml`);
-      const relationships = findXmlElements(
-        parsePart(`word/_rels/${name}.xml.rels`),
-        'Relationship',
-      );
-      const getTarget = id =>
-        relationships
-          .find(element => element.getAttribute('Id') === id)
-          .getAttribute('Target');
+    });
 
-      expect(getXmlValues(root, 'w:hyperlink', 'r:id').map(getTarget)).toEqual([
-        'https://a.example',
-      ]);
-      expect(
-        entries[
-          path.posix.join(
-            'word',
-            getTarget(getXmlValues(root, 'a:blip', 'r:embed')[0]),
-          )
-        ],
-      ).toEqual(createPng(1, 1));
-    },
-  );
+    it('has a relationship for its link', () => {
+      expect(getTarget('w:hyperlink', 'r:id')).toBe('https://a.example');
+    });
+
+    it('has a relationship for its image', () => {
+      expect(word.entries[`word/${getTarget('a:blip', 'r:embed')}`]).toEqual(
+        createPng(1, 1),
+      );
+    });
+  });
 
   it.each(['report', 'technical', 'manuscript'])(
     'orders properties as the schema does in %s',
@@ -224,7 +228,7 @@ describe('lists', () => {
     ).toEqual([1, 0, 1]);
   });
 
-  it('marks tasks with boxes in place of bullets', async () => {
+  it('marks tasks with checkboxes instead of bullets', async () => {
     const {body, parsePart} = await exportWord('- [ ] a\n- [x] b');
     const definitions = findXmlElements(
       parsePart('word/numbering.xml'),
@@ -298,7 +302,7 @@ describe('images', () => {
     expect(await getImageSize(text, bytes)).toEqual(expectedSize);
   });
 
-  it('turns a photo by its EXIF orientation', async () => {
+  it('rotates an image by its EXIF orientation', async () => {
     const {body} = await exportWord('![](p)', {
       files: {p: createJpegHeader(6)},
     });
