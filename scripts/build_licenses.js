@@ -1,9 +1,9 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const fontTable = require('../src/theme/fonts.json');
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const FONTS_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets', 'fonts');
-const FONT_LICENSE_SUFFIX = '-LICENSE.txt';
 
 // These packages also depend on tools, which the app does not ship. Each lists
 // the packages that it does put in the bundle, which check_bundles.js verifies.
@@ -74,16 +74,18 @@ function collectPackages(directory, entriesByName) {
   return entriesByName;
 }
 
+function describeFont({family}) {
+  const fileName = `${family.replaceAll(' ', '')}-LICENSE.txt`;
+  return {
+    name: family,
+    license: 'OFL-1.1',
+    text: fs.readFileSync(path.join(FONTS_DIRECTORY, fileName), 'utf8'),
+  };
+}
+
 // Returns {name, license, text} for each bundled font and runtime package.
 function buildLicenses() {
-  const fonts = fs
-    .readdirSync(FONTS_DIRECTORY)
-    .filter(fileName => fileName.endsWith(FONT_LICENSE_SUFFIX))
-    .map(fileName => ({
-      name: fileName.slice(0, -FONT_LICENSE_SUFFIX.length),
-      license: 'OFL-1.1',
-      text: fs.readFileSync(path.join(FONTS_DIRECTORY, fileName), 'utf8'),
-    }));
+  const fonts = Object.values(fontTable).map(describeFont);
   const packages = [...collectPackages(PROJECT_DIRECTORY, new Map()).values()];
   packages.sort((first, second) => first.name.localeCompare(second.name));
   return [...fonts, ...packages];
