@@ -23,8 +23,7 @@ const CONTROL_SELECTOR = [
   ...CONTROL_ROLES.map(role => `[role="${role}"]`),
 ].join(',');
 
-// Runs in the page. The stand-ins' menus, dialogs and date picker are the system's
-// on a phone, and the editor's document is in a frame, so neither is listed.
+// Runs in the page. Skips the date picker, which is the system's on a phone.
 function describeControls(elements) {
   return elements
     .filter(

@@ -1,3 +1,4 @@
+import {waitUntil} from '../../support/editor_host';
 import {listProblems} from './audit';
 import {setUpSceneSuite} from './scene_suite';
 
@@ -32,7 +33,8 @@ it.each([
   async (sceneName, deviceName) => {
     const {page} = await showScene(sceneName, deviceName);
 
-    expect(await listProblems(page)).toEqual([]);
+    // A list lays out its cells over several frames.
+    await waitUntil(async () => expect(await listProblems(page)).toEqual([]));
   },
 );
 

@@ -1,4 +1,5 @@
-import {MAIN_SHEET_NAME} from '../../../scripts/screenshots/app_driver';
+import {MAIN_SHEET_PATH} from '../../../dev/screenshots/app_driver';
+import {waitUntil} from '../../support/editor_host';
 import {setUpSceneSuite} from './scene_suite';
 
 const {showScene} = setUpSceneSuite();
@@ -9,16 +10,23 @@ async function readMenuItems({page}) {
   await items.first().waitFor();
   const labels = await items.allInnerTexts();
   await page.keyboard.press('Escape');
+  await page.getByRole('menu').waitFor({state: 'detached'});
   return labels;
 }
 
-// The swipe actions, Pin and Delete, are items of the long-press menu too.
-it("offers a sheet's swipe and long-press actions under More", async () => {
+it("offers a sheet's swipe actions in its long-press menu", async () => {
+  const app = await showScene('library_sheet_menu');
+
+  expect(await readMenuItems(app)).toEqual(
+    expect.arrayContaining(['Pin', 'Delete']),
+  );
+});
+
+it("offers a sheet's long-press actions under More", async () => {
   const app = await showScene('library_sheet_menu');
   const gestureItems = await readMenuItems(app);
-  expect(gestureItems).toEqual(expect.arrayContaining(['Pin', 'Delete']));
 
-  await app.openSheet(MAIN_SHEET_NAME);
+  await app.openSheet();
   await app.tapButton('More');
   await app.getControl('menuitem', 'Export').waitFor();
   await app.tapControl('menuitem', 'File');
@@ -56,10 +64,12 @@ it('resizes an image without dragging its handles', async () => {
   const app = await showScene('editor_image_selected');
 
   await app.tapButton('Make picture smaller');
-  await app.tapControl('tab', 'Raw');
-  await app.editorFrame.getByText('<img').waitFor();
 
-  expect(await app.sheetText.innerText()).toMatch(/<img [^>]*width="\d+"/);
+  await waitUntil(() =>
+    expect(app.readLibraryFile(MAIN_SHEET_PATH)).toMatch(
+      /<img [^>]*width="\d+"/,
+    ),
+  );
 });
 
 it('sets the text size without dragging its slider', async () => {

@@ -3,9 +3,9 @@ import {setUpSceneSuite} from './scene_suite';
 // Scenes run with reduced motion.
 const {showScene} = setUpSceneSuite();
 
-// Runs `action`, and resolves to the distinct positions at which `selector` was
+// Runs `performAction`, and resolves to the distinct positions at which `selector` was
 // drawn inside the window.
-async function recordPositions(page, selector, action) {
+async function recordPositions(page, selector, performAction) {
   const positions = await page.evaluateHandle(elementSelector => {
     const seenPositions = new Set();
     (function recordFrame() {
@@ -19,7 +19,7 @@ async function recordPositions(page, selector, action) {
     })();
     return seenPositions;
   }, selector);
-  await action();
+  await performAction();
   return positions.evaluate(seenPositions => [...seenPositions]);
 }
 
@@ -65,5 +65,6 @@ it('closes a swiped card without a spring', async () => {
       .waitFor({state: 'hidden'});
   });
 
+  // The open position and the closed one.
   expect(positions.length).toBeLessThanOrEqual(2);
 });

@@ -1,6 +1,6 @@
-import {DEVICES} from '../../../scripts/screenshots/devices';
-import {openScene} from '../../../scripts/screenshots/open_scene';
-import {SCENES} from '../../../scripts/screenshots/scenes';
+import {DEVICES} from '../../../dev/screenshots/devices';
+import {openScene} from '../../../dev/screenshots/open_scene';
+import {SCENES} from '../../../dev/screenshots/scenes';
 import {launchChromium} from '../../support/chromium';
 
 // Registers the hooks that share one browser among a file's tests. Returns the

@@ -1,19 +1,23 @@
+import {waitUntil} from '../../support/editor_host';
 import {setUpSceneSuite} from './scene_suite';
 
 const {showScene} = setUpSceneSuite();
 
-function listNames(locator) {
-  return locator.evaluateAll(elements =>
-    elements.map(
-      element => element.getAttribute('aria-label') ?? element.innerText,
-    ),
-  );
+function expectNames(locator, expectedNames) {
+  return waitUntil(async () => {
+    const names = await locator.evaluateAll(elements =>
+      elements.map(
+        element => element.getAttribute('aria-label') ?? element.innerText,
+      ),
+    );
+    expect(names).toEqual(expectedNames);
+  });
 }
 
 it('marks the collection, sheet, view and tab that are selected', async () => {
   const {page} = await showScene('editor_formatted', 'tablet');
 
-  expect(await listNames(page.locator('[aria-selected="true"]'))).toEqual([
+  await expectNames(page.locator('[aria-selected="true"]'), [
     'All Sheets, 20 sheets',
     'The Lighthouse Road',
     'Formatted',
@@ -26,18 +30,23 @@ it('marks the chosen theme as checked', async () => {
 
   await tapControl('radio', 'Sepia');
 
-  expect(await listNames(page.getByRole('radio', {checked: true}))).toEqual([
-    'Sepia',
-  ]);
+  await expectNames(page.getByRole('radio', {checked: true}), ['Sepia']);
 });
 
-it('says whether a group is expanded', async () => {
+it('marks an expanded group', async () => {
+  const {getControl} = await showScene('library_trees', 'tablet');
+
+  expect(
+    await getControl('button', 'Collapse Novel').getAttribute('aria-expanded'),
+  ).toBe('true');
+});
+
+it('marks a collapsed group', async () => {
   const {getControl, tapButton} = await showScene('library_trees', 'tablet');
-  const getState = name =>
-    getControl('button', name).getAttribute('aria-expanded');
-  expect(await getState('Collapse Novel')).toBe('true');
 
   await tapButton('Collapse Novel');
 
-  expect(await getState('Expand Novel')).toBe('false');
+  expect(
+    await getControl('button', 'Expand Novel').getAttribute('aria-expanded'),
+  ).toBe('false');
 });

@@ -40,12 +40,15 @@ async function openSeveralSheets(app) {
 
 async function scrollToText(app, text) {
   const target = app.editorFrame.getByText(text, {exact: true}).first();
-  // The editor renders only the lines near its viewport.
+  // The editor renders only the lines near its viewport, a frame after a scroll.
   while ((await target.count()) === 0) {
     await app.editorFrame
       .locator('.cm-scroller')
       .first()
-      .evaluate(scroller => scroller.scrollBy(0, 200));
+      .evaluate(scroller => {
+        scroller.scrollBy(0, 200);
+        return new Promise(requestAnimationFrame);
+      });
   }
   await target.evaluate(element => element.scrollIntoView({block: 'center'}));
   return target;

@@ -43,6 +43,28 @@ function createAppDriver(preview, device) {
     // The preview's menus take a right click as a long press.
     openSheetMenu: name => getControl('button', name).click({button: 'right'}),
 
+    // The events are sent together, since a pause after the press is a long press.
+    async swipeSheetLeft(name) {
+      const {x, y} = await getControl('button', name).boundingBox();
+      const session = await page.context().newCDPSession(page);
+      const sendMouseEvent = (type, offset) =>
+        session.send('Input.dispatchMouseEvent', {
+          type,
+          x: x + offset,
+          y: y + 40,
+          button: 'left',
+          clickCount: 1,
+        });
+      await Promise.all([
+        sendMouseEvent('mousePressed', 240),
+        sendMouseEvent('mouseMoved', 220),
+      ]);
+      for (const offset of [200, 180, 160, 140]) {
+        await sendMouseEvent('mouseMoved', offset);
+      }
+      await sendMouseEvent('mouseReleased', 140);
+    },
+
     async openCollections() {
       if (!(await getControl('button', /^All Sheets, /).isVisible())) {
         await app.tapButton('Groups and tags');
@@ -57,6 +79,8 @@ function createAppDriver(preview, device) {
     },
 
     async openSheet(name = MAIN_SHEET_NAME) {
+      // Cards change their height and order while the first scan runs.
+      await app.waitForLibrary();
       await app.tapButton(name);
       await sheetText.waitFor();
       await getControl('button', 'More').tap({trial: true});
@@ -68,7 +92,7 @@ function createAppDriver(preview, device) {
       }
     },
 
-    // Puts the cursor at the end of the first paragraph of the main sheet.
+    // Puts the cursor at the start of the first paragraph of the main sheet.
     async focusText() {
       await sheetText.focus();
       await page.keyboard.press('Control+Home');

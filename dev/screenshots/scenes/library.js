@@ -54,9 +54,7 @@ module.exports = [
   },
   {
     name: 'library_pinned',
-    async runSteps(app) {
-      await selectSheetMenuItem(app, 'Pin');
-    },
+    runSteps: app => selectSheetMenuItem(app, 'Pin'),
   },
   {
     name: 'library_pinned_empty',
@@ -109,14 +107,7 @@ module.exports = [
     name: 'library_swipe',
     async runSteps(app) {
       await app.waitForLibrary();
-      const {mouse} = app.page;
-      const {x, y} = await app
-        .getControl('button', MAIN_SHEET_NAME)
-        .boundingBox();
-      await mouse.move(x + 240, y + 40);
-      await mouse.down();
-      await mouse.move(x + 140, y + 40, {steps: 8});
-      await mouse.up();
+      await app.swipeSheetLeft(MAIN_SHEET_NAME);
       await app.getControl('button', 'Delete').tap({trial: true});
     },
   },

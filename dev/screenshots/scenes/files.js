@@ -24,9 +24,8 @@ function createLongNameFiles() {
 }
 
 function createHugeSheet() {
-  const chapter = `${'The tide came in and the tide went out. '.repeat(
-    25,
-  )}\n\n`.repeat(20);
+  const paragraph = 'The tide came in and the tide went out. '.repeat(25);
+  const chapter = `${paragraph}\n\n`.repeat(20);
   const chapters = Array.from(
     {length: 25},
     (_, index) => `## Chapter ${index + 1}\n\n${chapter}`,

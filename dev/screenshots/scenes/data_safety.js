@@ -1,4 +1,4 @@
-const {MAIN_SHEET_PATH} = require('../app_driver');
+const {MAIN_SHEET_NAME, MAIN_SHEET_PATH} = require('../app_driver');
 const {createProblemFiles} = require('./files');
 
 function reviseMainSheet(app) {
@@ -32,9 +32,9 @@ async function openDeletedSheets(app) {
   await app.waitForLibrary();
   app.removeLibraryFile('Ideas.md');
   app.removeLibraryFile(MAIN_SHEET_PATH);
-  await app
-    .getControl('button', 'The Lighthouse Road')
-    .waitFor({state: 'hidden'});
+  for (const name of ['Ideas', MAIN_SHEET_NAME]) {
+    await app.getControl('button', name).waitFor({state: 'hidden'});
+  }
   await app.selectCollection('Recently Deleted');
   await app.waitForText('days left');
 }
@@ -117,7 +117,7 @@ module.exports = [
     checksLayout: true,
     async runSteps(app) {
       await openDeletedSheets(app);
-      await app.tapButton('The Lighthouse Road');
+      await app.tapButton(MAIN_SHEET_NAME);
       await app.waitForText('No one arrives here');
     },
   },
