@@ -14,9 +14,9 @@ import {StoreContext} from '../components/base/store_context';
 import {ThemeContext} from '../components/base/theme_context';
 import {createRootStore} from '../stores/RootStore';
 import {readSystemState, subscribeToSystem} from '../stores/system_events';
-import CrashScreen from './loading/Crash';
-import LoadingScreen from './loading/Loading';
+import CrashScreen from './crash/Crash';
 import RootStack from './stacks/RootStack';
+import StartupScreen from './startup/Startup';
 
 function getNavigationTheme({colors, isDark}) {
   return {
@@ -71,7 +71,7 @@ function App({services}) {
                   </SheetProvider>
                 </NavigationContainer>
               ) : (
-                <LoadingScreen />
+                <StartupScreen />
               )}
             </ErrorBoundary>
           </SafeAreaProvider>

@@ -7,7 +7,7 @@ import {ALL_SHEETS, getCollectionKey} from './browsing/collections';
 import {startRescans} from './browsing/rescans';
 import SheetListing from './models/SheetListing';
 
-// Changes and stores what the Library pane lists, and keeps the catalog current.
+// The actions on SheetListing. It also persists the state and schedules rescans.
 const Browser = SheetListing.named('Browser').actions(self => {
   const {root} = self;
   const {flagStorage} = getEnv(self);
@@ -69,7 +69,7 @@ const Browser = SheetListing.named('Browser').actions(self => {
     },
 
     // A new sheet has no tag and no pin, so only All Sheets or a group lists it.
-    leaveFilter() {
+    clearFilter() {
       if (!['all', 'group'].includes(self.collection.kind)) {
         self.selectCollection(ALL_SHEETS);
       }

@@ -213,7 +213,9 @@ const Conflicts = LibraryScoped.named('Conflicts')
         try {
           if (!session.isReadOnly) {
             const {text, format} = session.takeSnapshot();
-            yield root.deletedSheets.keepRemovedSheets([{path, text, format}]);
+            yield root.deletedSheets.storeExternalDeletions([
+              {path, text, format},
+            ]);
             toasts.showToast(`“${tab.name}” is in Recently Deleted`);
           }
           root.catalog.recordRemoval(path).catch(root.reportError);

@@ -117,7 +117,7 @@ const DeletedSheets = LibraryScoped.named('DeletedSheets')
       }),
 
       // Takes [{path, text, format?}] of files that another app has removed.
-      keepRemovedSheets: flow(function* (sheets) {
+      storeExternalDeletions: flow(function* (sheets) {
         yield addDeletedSheets(
           self.scope,
           sheets.map(sheet => ({
@@ -130,7 +130,7 @@ const DeletedSheets = LibraryScoped.named('DeletedSheets')
       }),
 
       // Takes [{path, text, format}]. The files must stay if this rejects.
-      keepDeletedSheets: flow(function* (sheets) {
+      storeAppDeletions: flow(function* (sheets) {
         yield addDeletedSheets(self.scope, sheets, {isExternal: false});
         yield* loadSheets();
       }),

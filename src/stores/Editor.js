@@ -33,10 +33,11 @@ const Editor = types
       );
     },
 
-    // Dual falls back to Formatted while there is no room for it.
+    // Dual falls back to Formatted while documentWidth is too small.
     getViewOptions(tab) {
       const {view, focusMode, typewriter, composition} = tab.editorState;
-      const fitsWindow = view !== 'dual' || getRoot(self).layout.hasRoomForDual;
+      const fitsWindow =
+        view !== 'dual' || getRoot(self).layout.hasWidthForDual;
       return {
         view: fitsWindow ? view : 'formatted',
         focusMode,

@@ -124,9 +124,9 @@ const Export = LibraryScoped.named('Export')
     return {
       // `path` is a sheet or a group.
       openExport(path) {
-        const {catalog, library, navigation} = root;
+        const {catalog, library, navigation, organizer} = root;
         self.closeExport();
-        self.isGroup = path === '' || catalog.directoryPaths.includes(path);
+        self.isGroup = path === '' || organizer.isGroup(path);
         self.title = self.isGroup
           ? getFileName(path) || library.name
           : getSheetName(path);

@@ -105,7 +105,7 @@ const Images = LibraryScoped.named('Images')
         extension: imageType.extension,
         bytes,
       });
-      // The system may have killed the web view while the picker was in front.
+      // The system may have killed the web view while the picker was open.
       if ((await root.tabs.openSheet(tab.path)) !== null) {
         root.editor.sendMessage('insertImage', {
           documentId: tab.documentId,

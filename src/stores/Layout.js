@@ -18,7 +18,7 @@ const Layout = types
     isMotionReduced: false,
     isLibraryPaneHidden: false,
     // On a phone the editor slides over the Library.
-    isEditorInFront: false,
+    isEditorOnTop: false,
   })
   .views(self => ({
     get isTablet() {
@@ -42,12 +42,12 @@ const Layout = types
     },
 
     get isEditorVisible() {
-      return self.isTablet || self.isEditorInFront;
+      return self.isTablet || self.isEditorOnTop;
     },
 
     get isLibraryVisible() {
       if (!self.isTablet) {
-        return !self.isEditorInFront;
+        return !self.isEditorOnTop;
       }
       const hasDocument = getRoot(self).tabs.activeTab !== null;
       return !hasDocument || !(self.isLibraryPaneHidden || self.isComposing);
@@ -71,7 +71,7 @@ const Layout = types
       return self.windowWidth - LIBRARY_PANE_WIDTH - treeWidth;
     },
 
-    get hasRoomForDual() {
+    get hasWidthForDual() {
       return self.isDualOffered && self.documentWidth >= DUAL_MIN_WIDTH;
     },
   }))
@@ -97,12 +97,12 @@ const Layout = types
       },
 
       showEditor() {
-        self.isEditorInFront = true;
+        self.isEditorOnTop = true;
       },
 
       showLibrary() {
         getRoot(self).editor.blurEditor();
-        self.isEditorInFront = false;
+        self.isEditorOnTop = false;
         if (self.isTablet) {
           self.setLibraryPaneHidden(false);
         }

@@ -72,7 +72,8 @@ const Library = types
       });
       yield root.catalog.openCatalog({
         ...self.scope,
-        onSheetsRemoved: sheets => root.deletedSheets.keepRemovedSheets(sheets),
+        onSheetsRemoved: sheets =>
+          root.deletedSheets.storeExternalDeletions(sheets),
         onError: root.reportError,
       });
       yield Promise.all(getScopedStores().map(store => store.openScope()));
@@ -81,7 +82,7 @@ const Library = types
       root.tabs.recoverUnsavedText().catch(root.reportError);
     }
 
-    function* runOpening(steps) {
+    function* runOpenSteps(steps) {
       self.isOpening = true;
       try {
         yield* steps;
@@ -126,13 +127,13 @@ const Library = types
 
       reopenLibrary: flow(function* () {
         if (self.location !== null && !self.isOpen && !self.isOpening) {
-          yield* runOpening(openLocation(self.location));
+          yield* runOpenSteps(openLocation(self.location));
         }
       }),
 
       chooseLibrary: flow(function* () {
         if (!self.isOpening) {
-          yield* runOpening(pickAndOpenLocation());
+          yield* runOpenSteps(pickAndOpenLocation());
         }
       }),
 

@@ -134,7 +134,7 @@ const Organizer = LibraryScoped.named('Organizer')
           },
         });
         if (isConfirmed) {
-          root.browser.leaveFilter();
+          root.browser.clearFilter();
           const openSheet = () =>
             root.tabs.openSheet(result.path, {shouldFocus: true});
           yield runOperation(openSheet, 'open', result.path);

@@ -20,10 +20,10 @@ const Search = LibraryScoped.named('Search')
     hasFailed: false,
   })
   .volatile(() => ({
-    // The results, with the query and scope that they answer.
-    answer: NO_RESULTS,
+    // The results, with the query and scope that produced them.
+    response: NO_RESULTS,
     isSearching: false,
-    isAnswerStale: false,
+    isResponseStale: false,
     recentPaths: [],
   }))
   .views(self => ({
@@ -31,8 +31,8 @@ const Search = LibraryScoped.named('Search')
       return self.query.trim() !== '';
     },
 
-    get isAnswerCurrent() {
-      const {query, searchScope} = self.answer;
+    get isResponseCurrent() {
+      const {query, searchScope} = self.response;
       return query === self.query && searchScope === self.searchScope;
     },
 
@@ -44,7 +44,7 @@ const Search = LibraryScoped.named('Search')
         0,
         RECENT_SHEET_COUNT + 1,
       );
-      // A tab's stored date lags behind its own by the time it takes to save it.
+      // recentPaths lacks a tab until its debounced state has been stored.
       const tabPaths = tabs.openTabs
         .filter(tab => tab.openedAt > 0 || tab === tabs.activeTab)
         .sort((first, second) => second.openedAt - first.openedAt)
@@ -77,7 +77,7 @@ const Search = LibraryScoped.named('Search')
           offset: keptResults.length,
           count,
         });
-        self.answer = {
+        self.response = {
           query,
           searchScope,
           results: [...keptResults, ...results],
@@ -89,7 +89,7 @@ const Search = LibraryScoped.named('Search')
         self.hasFailed = true;
       }
       self.isSearching = false;
-      if (self.isAnswerStale) {
+      if (self.isResponseStale) {
         yield self.updateResults();
       }
     }
@@ -119,7 +119,7 @@ const Search = LibraryScoped.named('Search')
         self.isActive = false;
         self.query = '';
         self.searchScope = 'all';
-        self.answer = NO_RESULTS;
+        self.response = NO_RESULTS;
       },
 
       setQuery(query) {
@@ -133,10 +133,10 @@ const Search = LibraryScoped.named('Search')
 
       // One query runs at a time; keys typed meanwhile share the next.
       updateResults: flow(function* () {
-        self.isAnswerStale = self.isSearching;
+        self.isResponseStale = self.isSearching;
         if (!self.isSearching) {
-          const shownCount = self.isAnswerCurrent
-            ? self.answer.results.length
+          const shownCount = self.isResponseCurrent
+            ? self.response.results.length
             : 0;
           yield* loadResults({
             keptResults: [],
@@ -146,16 +146,20 @@ const Search = LibraryScoped.named('Search')
       }),
 
       loadMoreResults: flow(function* () {
-        if (self.answer.hasMore && self.isAnswerCurrent && !self.isSearching) {
+        if (
+          self.response.hasMore &&
+          self.isResponseCurrent &&
+          !self.isSearching
+        ) {
           yield* loadResults({
-            keptResults: self.answer.results,
+            keptResults: self.response.results,
             count: SEARCH_PAGE_SIZE,
           });
         }
       }),
 
       openResult: flow(function* ({sheet: {path}, matchCount}) {
-        const {query} = self.answer;
+        const {query} = self.response;
         const range =
           matchCount > 0
             ? yield root.catalog

@@ -80,7 +80,9 @@ const Settings = types
     setElementColor(element, color) {
       const entries = Object.entries({...self.colors, [element]: color});
       self.updateSettings({
-        colors: Object.fromEntries(entries.filter(entry => entry[1] !== null)),
+        colors: Object.fromEntries(
+          entries.filter(([, value]) => value !== null),
+        ),
       });
     },
 
@@ -125,7 +127,7 @@ const Settings = types
       });
     },
 
-    // The font follows the theme, unless the writer has chosen another.
+    // The font follows the theme, unless the user has chosen another.
     selectTheme(theme) {
       const hasThemeFont = self.font === THEMES[self.theme].fontId;
       self.updateSettings({

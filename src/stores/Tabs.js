@@ -112,7 +112,7 @@ const Tabs = LibraryScoped.named('Tabs')
       }),
 
       // Resolves to the tab once its text is on screen, and to null when it has
-      // none or another tab took over. `range` is {from, to, alignment}.
+      // none or another tab became active. `range` is {from, to, alignment}.
       openSheet: flow(function* (path, {range, shouldFocus = false} = {}) {
         const tab = self.findTab(path) ?? (yield* addTab(path));
         self.activateTab(tab);

@@ -15,7 +15,7 @@ function toggleFocusMode(root, mode) {
 function showDual(root) {
   if (root.layout.isDualOffered) {
     updateState(root, () => ({view: 'dual'}));
-    if (!root.layout.hasRoomForDual) {
+    if (!root.layout.hasWidthForDual) {
       root.layout.setLibraryPaneHidden(true);
     }
   }

@@ -19,7 +19,7 @@ export function readSystemState() {
 export function subscribeToSystem(store) {
   const {layout} = store;
   const updateSystemState = () => layout.setSystemState(readSystemState());
-  const updateMotion = isMotionReduced =>
+  const updateReducedMotion = isMotionReduced =>
     layout.setSystemState({isMotionReduced});
 
   // iOS goes inactive first, and may end the app from there.
@@ -30,11 +30,14 @@ export function subscribeToSystem(store) {
     }
   }
 
-  AccessibilityInfo.isReduceMotionEnabled().then(updateMotion);
+  AccessibilityInfo.isReduceMotionEnabled().then(updateReducedMotion);
   const subscriptions = [
     Dimensions.addEventListener('change', updateSystemState),
     Appearance.addChangeListener(updateSystemState),
-    AccessibilityInfo.addEventListener('reduceMotionChanged', updateMotion),
+    AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      updateReducedMotion,
+    ),
     AppState.addEventListener('change', updateAppState),
   ];
   return () => subscriptions.forEach(subscription => subscription.remove());

@@ -45,6 +45,11 @@ export function formatDay(time) {
   return formatDate(time);
 }
 
+// "Today 9:41".
+export function formatTimestamp(time) {
+  return `${formatDay(time)} ${formatTime(time)}`;
+}
+
 // "Novel › Part One"; the root group has the library's name.
 export function formatGroupPath(groupPath, libraryName) {
   return groupPath === '' ? libraryName : groupPath.split('/').join(' › ');

@@ -29,7 +29,7 @@ export function parseTarget(text) {
     : {problem: `Enter a whole number from 1 to ${formatNumber(MAX_TARGET)}`};
 }
 
-export function toDeadline(date) {
+export function formatIsoDate(date) {
   return dayjs(date).format('YYYY-MM-DD');
 }
 

@@ -48,7 +48,7 @@ export default function Banner({
   );
 }
 
-// A Banner beside content that needs its room: past 45% of the height, it scrolls.
+// A Banner that takes at most 45% of its parent's height, and then scrolls.
 export function ScrollingBanner({style, ...bannerProps}) {
   const styles = useStyles();
   return (

@@ -6,7 +6,7 @@ import {createStylesHook} from './theme_context';
 import Touchable from './touchable';
 
 // `options` is [{value, label, icon}]; an option with an icon shows only that.
-// The track is drawn shorter than the segments, which stay thumb-sized.
+// The track is drawn shorter than the segments, which keep MIN_TARGET_SIZE.
 // `hasEqualSegments` is for a control that is as wide as its parent.
 export default function SegmentedControl({
   label,

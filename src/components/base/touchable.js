@@ -1,7 +1,7 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {MIN_TARGET_SIZE} from '../../theme/metrics';
 
-// The base of every control: large enough for a thumb, and dimmed while pressed.
+// The base of every control: at least MIN_TARGET_SIZE, and dimmed while pressed.
 export default function Touchable({
   role = 'button',
   disabled = false,

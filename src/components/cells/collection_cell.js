@@ -1,15 +1,14 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {formatCount, formatNumber} from '../../utils/formatting';
 import Icon from '../base/icon';
 import IconButton from '../base/icon_button';
 import Label from '../base/label';
 import Menu from '../base/menu';
-import {createStylesHook} from '../base/theme_context';
 import Touchable from '../base/touchable';
 import {getMenuTargetProps} from '../library/item_menus';
 
 const INDENT_WIDTH = 20;
-// Deeper rows would leave no room for their names.
+// Deeper rows would leave no width for their names.
 const MAX_INDENT_DEPTH = 5;
 
 // A row of the group and tag trees. `menuSections` opens on a long press.
@@ -20,7 +19,6 @@ export default function CollectionCell({
   onSelect,
   onToggle,
 }) {
-  const styles = useStyles();
   const {title, label, icon, depth, sheetCount, hasChildren, isExpanded} = row;
   const paddingLeft = 14 + Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
   const button = (
@@ -68,7 +66,7 @@ export default function CollectionCell({
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   cell: {flexDirection: 'row', alignItems: 'center'},
   fill: {flex: 1},
   button: {
@@ -79,4 +77,4 @@ const useStyles = createStylesHook(() => ({
     paddingVertical: 6,
   },
   leaf: {paddingRight: 44},
-}));
+});

@@ -2,11 +2,11 @@ import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {listComparisonRows} from '../../files/comparison/text_rows';
 import {CARD_RADIUS, MAX_BAR_FONT_SCALE} from '../../theme/metrics';
+import {formatTimestamp} from '../../utils/formatting';
 import Label from '../base/label';
 import {createStylesHook} from '../base/theme_context';
 import Passage from '../comparison/passage';
 import RowList, {CollapsedLabel} from '../comparison/row_list';
-import {formatTimestamp} from '../comparison/timestamps';
 
 export const COLUMN_GAP = 8;
 

@@ -35,7 +35,7 @@ function Statistic({value, label, width}) {
 }
 
 // A novel's numbers, large text or a narrow window take two rows of two.
-function fitsOneRow(values, {isTablet, windowWidth, fontScale}) {
+function canFitOneRow(values, {isTablet, windowWidth, fontScale}) {
   const length = Math.max(
     MIN_VALUE_LENGTH,
     ...values.map(value => value.length),
@@ -53,7 +53,7 @@ function CountsCard({analysis}) {
     Sentences: formatNumber(analysis.sentenceCount),
     Reading: formatMinutes(readingMinutes),
   };
-  const width = fitsOneRow(Object.values(statistics), layout) ? '25%' : '50%';
+  const width = canFitOneRow(Object.values(statistics), layout) ? '25%' : '50%';
   return (
     <Card style={styles.card}>
       <View style={styles.statistics}>

@@ -1,7 +1,7 @@
 // Lays the Dashboard's sections out as the items of one virtualized list.
 import {formatCount} from '../../utils/formatting';
 
-// Longer sections start folded, so that those below stay within reach.
+// Longer sections start folded, so that those below need little scrolling.
 const FOLDED_ROW_COUNT = 8;
 
 function createNote(message) {

@@ -8,12 +8,11 @@ import Row from '../base/row';
 import {useStore} from '../base/store_context';
 import Touchable from '../base/touchable';
 import GoalBadge from '../goals/goal_badge';
-import {getProgressColor} from '../goals/goal_ring';
+import GoalStatus from '../goals/goal_status';
 
 function GoalSummary({goal, counts, onPress}) {
   const progress = getGoalProgress(goal, counts);
   const labels = describeGoal(goal, progress);
-  const color = getProgressColor(progress);
   const detailLabel = labels.dailyLabel ?? labels.remainderLabel;
   const summary = [
     labels.amountLabel,
@@ -34,11 +33,7 @@ function GoalSummary({goal, counts, onPress}) {
           {labels.termsLabel}
         </Label>
         <Label variant="caption" color="secondaryText">
-          <Label
-            variant="captionTitle"
-            color={color === 'accent' ? 'secondaryText' : color}>
-            {labels.statusLabel}
-          </Label>
+          <GoalStatus progress={progress}>{labels.statusLabel}</GoalStatus>
           {detailLabel === null ? '' : ` · ${detailLabel}`}
         </Label>
       </View>

@@ -42,7 +42,7 @@ const CoverContent = observer(function CoverContent({tab}) {
   );
 });
 
-// Lies over the web view, which stays mounted, while it has no text to show.
+// Overlays the web view, which stays mounted, while it has no text to show.
 function EditorCover() {
   const styles = useStyles();
   const {editor, tabs} = useStore();

@@ -4,7 +4,7 @@ import FindBar from '../find/find_bar';
 import ImageToolbar from '../images/image_toolbar';
 import FormatToolbar from '../keyboard/format_toolbar';
 
-// The one bar under the text. A phone has room for formatting only while typing.
+// The one bar under the text. A phone shows FormatToolbar only with the focus.
 function EditorToolbar() {
   const {editor, find, images, layout} = useStore();
   if (editor.shownTab === null) {

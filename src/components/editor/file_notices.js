@@ -1,6 +1,6 @@
 import {describeExcessSize} from '../../utils/limits';
 
-// What to tell the writer about a session whose file is not current.
+// Returns {icon, title, message} for a session whose file is not current, or null.
 export function getFileNotice({fileStatus, error, isDirty}) {
   switch (fileStatus) {
     case 'conflict':

@@ -10,7 +10,7 @@ import MoreButton from '../header/more_button';
 import ViewSwitcher from '../header/view_switcher';
 import SheetStatus from './sheet_status';
 
-// Narrower than this, the status needs the room, and Dashboard is only under More.
+// Narrower than this, the status needs the width, and Dashboard is only under More.
 const DASHBOARD_BUTTON_MIN_WIDTH = 360;
 
 function PhoneHeader({tab}) {

@@ -13,7 +13,7 @@ const STATUS_LABELS = {
   saved: 'Saved',
 };
 
-// "1,284 words · Saved". A problem stands alone, so that it is never cut off.
+// "1,284 words · Saved". An error omits the count, so that it is never truncated.
 function SheetStatus({tab, style}) {
   const {catalog} = useStore();
   const sheet = catalog.getSheet(tab.path);

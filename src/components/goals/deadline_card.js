@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {Platform, StyleSheet, Switch, View} from 'react-native';
-import {toDeadline} from '../../utils/goals';
+import {formatIsoDate} from '../../utils/goals';
 import Card from '../base/card';
 import Row from '../base/row';
 import {useViews} from '../base/store_context';
@@ -26,7 +26,9 @@ export default function DeadlineCard({deadline, onChange}) {
   const today = dayjs().startOf('day');
   const isOn = deadline !== null;
   const toggleDeadline = () =>
-    onChange(isOn ? null : toDeadline(today.add(SUGGESTED_DAY_COUNT, 'day')));
+    onChange(
+      isOn ? null : formatIsoDate(today.add(SUGGESTED_DAY_COUNT, 'day')),
+    );
   const date = dayjs(deadline);
 
   return (
@@ -49,7 +51,7 @@ export default function DeadlineCard({deadline, onChange}) {
             value={date.toDate()}
             // A native picker would show a passed deadline as its minimum.
             minimumDate={(date.isBefore(today) ? date : today).toDate()}
-            onChange={pickedDate => onChange(toDeadline(pickedDate))}
+            onChange={pickedDate => onChange(formatIsoDate(pickedDate))}
             theme={theme}
           />
         </Row>

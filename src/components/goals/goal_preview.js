@@ -4,7 +4,8 @@ import {formatCount} from '../../utils/formatting';
 import {describeGoal, getGoalProgress, GOAL_KINDS} from '../../utils/goals';
 import Label from '../base/label';
 import {useIsWindowShort} from '../base/short_window';
-import GoalRing, {getProgressColor} from './goal_ring';
+import GoalRing from './goal_ring';
+import GoalStatus from './goal_status';
 
 const RING_SIZE = 156;
 const NO_PROGRESS = {ratio: 0, status: 'under', isOverdue: false};
@@ -38,7 +39,7 @@ function Gauge({progress, title, subtitle, children}) {
   );
 }
 
-// How the sheet stands against the goal being edited, whose target is undefined
+// The sheet's progress toward the goal being edited, whose target is undefined
 // while the typed one is invalid.
 export default function GoalPreview({goal, counts}) {
   if (goal.target === undefined) {
@@ -51,17 +52,12 @@ export default function GoalPreview({goal, counts}) {
   }
   const progress = getGoalProgress(goal, counts);
   const labels = describeGoal(goal, progress);
-  const color = getProgressColor(progress);
   return (
     <Gauge
       progress={progress}
       title={labels.percentLabel}
       subtitle={labels.remainderLabel ?? 'Done'}>
-      <Label
-        variant="captionTitle"
-        color={color === 'accent' ? 'secondaryText' : color}>
-        {labels.statusLabel}
-      </Label>
+      <GoalStatus progress={progress}>{labels.statusLabel}</GoalStatus>
       {` · ${labels.dailyLabel ?? labels.amountLabel}`}
     </Gauge>
   );

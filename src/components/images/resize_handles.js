@@ -67,7 +67,7 @@ function ResizeHandle({corner, rectangle: {x, y, width, height}}) {
   );
 }
 
-// Lies over the web view. ImageToolbar does the same without dragging.
+// Overlays the web view. ImageToolbar does the same without dragging.
 function ResizeHandles() {
   const {rectangle} = useStore().images;
   if (rectangle === null) {

@@ -9,7 +9,7 @@ import {useStore} from '../base/store_context';
 import {createStylesHook} from '../base/theme_context';
 import Touchable from '../base/touchable';
 
-// The pill is drawn shorter than the control, which stays thumb-sized.
+// The pill is drawn shorter than the control, which keeps MIN_TARGET_SIZE.
 function Chip({icon, title, label = title, onPress}) {
   const styles = useStyles();
   return (

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useCallback, useRef} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MAX_QUERY_LENGTH} from '../../files/indexing/text_folding';
 import {SCREEN_MARGIN} from '../../theme/metrics';
 import {useBackButton} from '../base/back_button_handler';
@@ -9,7 +9,6 @@ import IconButton from '../base/icon_button';
 import SegmentedControl from '../base/segmented_control';
 import {useStore} from '../base/store_context';
 import TextField from '../base/text_field';
-import {createStylesHook} from '../base/theme_context';
 import TextButton from '../header/text_button';
 
 const SCOPE_OPTIONS = [
@@ -20,7 +19,6 @@ const SCOPE_OPTIONS = [
 ];
 
 function SearchBar() {
-  const styles = useStyles();
   const {layout, navigation, search} = useStore();
   const inputRef = useRef(null);
   const cancelSearch = useCallback(() => {
@@ -88,7 +86,7 @@ function SearchBar() {
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   activeBar: {paddingTop: 8},
   row: {flexDirection: 'row', paddingHorizontal: SCREEN_MARGIN},
   activeRow: {paddingRight: 4, gap: 4},
@@ -97,6 +95,6 @@ const useStyles = createStylesHook(() => ({
   icon: {position: 'absolute', left: 12, pointerEvents: 'none'},
   clearButton: {position: 'absolute', right: 0},
   scopes: {marginTop: 4, marginHorizontal: SCREEN_MARGIN},
-}));
+});
 
 export default observer(SearchBar);

@@ -24,8 +24,8 @@ function renderResult({item}) {
   return <SearchResultCell result={item} />;
 }
 
-function ResultList({answer, onEndReached}) {
-  const {query, searchScope, results, hasMore} = answer;
+function ResultList({response, onEndReached}) {
+  const {query, searchScope, results, hasMore} = response;
   const listRef = useRef(null);
   const count = formatCount(results.length, 'sheet');
   const title = hasMore ? `More than ${count}` : count;
@@ -55,7 +55,7 @@ function ResultList({answer, onEndReached}) {
 
 function SearchResults() {
   const {catalog, search} = useStore();
-  const {answer, searchScope} = search;
+  const {response, searchScope} = search;
   const scopeDescription = SCOPE_DESCRIPTIONS[searchScope];
 
   if (!search.hasQuery) {
@@ -77,15 +77,15 @@ function SearchResults() {
       </EmptyState>
     );
   }
-  if (answer.results.length > 0) {
+  if (response.results.length > 0) {
     return (
       <ResultList
-        answer={answer}
+        response={response}
         onEndReached={() => search.loadMoreResults()}
       />
     );
   }
-  if (answer.query.trim() === '') {
+  if (response.query.trim() === '') {
     return <LoadingState message="Searching…" />;
   }
   const advice =
@@ -96,7 +96,7 @@ function SearchResults() {
     <EmptyState
       icon="search-x"
       title="No results"
-      message={`Nothing in ${scopeDescription} matches “${answer.query.trim()}”. ${advice}`}>
+      message={`Nothing in ${scopeDescription} matches “${response.query.trim()}”. ${advice}`}>
       {searchScope !== 'all' && (
         <Button
           label="Search All"

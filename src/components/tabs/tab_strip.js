@@ -14,22 +14,22 @@ const SCROLL_MARGIN = 60;
 const TabItem = observer(function TabItem({tab, scrollViewRef, stripWidth}) {
   const styles = useStyles();
   const {tabs} = useStore();
-  const [x, setX] = useState(0);
+  const [offsetX, setOffsetX] = useState(0);
   const isActive = tab === tabs.activeTab;
 
   useEffect(() => {
     if (isActive) {
       scrollViewRef.current.scrollTo({
-        x: Math.max(0, x - SCROLL_MARGIN),
+        x: Math.max(0, offsetX - SCROLL_MARGIN),
         animated: false,
       });
     }
-  }, [isActive, scrollViewRef, stripWidth, x]);
+  }, [isActive, scrollViewRef, stripWidth, offsetX]);
 
   return (
     <View
       style={styles.tab}
-      onLayout={event => setX(event.nativeEvent.layout.x)}>
+      onLayout={event => setOffsetX(event.nativeEvent.layout.x)}>
       {isActive && <View style={styles.activeBackground} />}
       <Touchable
         role="tab"

@@ -7,17 +7,17 @@ const EDGE_WIDTH = 20;
 const DISMISS_VELOCITY = 600;
 
 // Drives the phone's editor sliding over the Library. `hiddenRatio` is 0 with the
-// editor in front and 1 with it off screen; `edgeSwipe` is iOS's swipe back.
+// editor on top and 1 with it off screen; `edgeSwipe` is iOS's swipe back.
 export function useEditorSlide({
-  isInFront,
+  isOnTop,
   isAnimated,
   isSwipeEnabled,
   width,
   onSwipeBack,
 }) {
-  const [hiddenRatio] = useState(() => new Animated.Value(isInFront ? 0 : 1));
+  const [hiddenRatio] = useState(() => new Animated.Value(isOnTop ? 0 : 1));
 
-  const slideTo = useCallback(
+  const animateSlide = useCallback(
     toValue =>
       Animated.timing(hiddenRatio, {
         toValue,
@@ -28,7 +28,7 @@ export function useEditorSlide({
     [hiddenRatio, isAnimated],
   );
 
-  useEffect(() => slideTo(isInFront ? 0 : 1), [isInFront, slideTo]);
+  useEffect(() => animateSlide(isOnTop ? 0 : 1), [isOnTop, animateSlide]);
 
   const edgeSwipe = useMemo(
     () =>
@@ -49,10 +49,10 @@ export function useEditorSlide({
           if (isCompleted && isFarEnough) {
             onSwipeBack();
           } else {
-            slideTo(0);
+            animateSlide(0);
           }
         }),
-    [hiddenRatio, isSwipeEnabled, onSwipeBack, slideTo, width],
+    [hiddenRatio, isSwipeEnabled, onSwipeBack, animateSlide, width],
   );
 
   return {hiddenRatio, edgeSwipe};

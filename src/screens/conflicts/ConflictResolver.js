@@ -12,7 +12,7 @@ import CloseButton from '../../components/header/close_button';
 import {MAX_BAR_FONT_SCALE} from '../../theme/metrics';
 import {getSheetName} from '../../utils/paths';
 
-// In a shorter window the introduction would leave no room for the texts.
+// In a shorter window the introduction would leave no height for the texts.
 const MIN_INTRODUCTION_WINDOW_HEIGHT = 600;
 const MIN_WIDE_WINDOW_WIDTH = 600;
 

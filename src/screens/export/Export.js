@@ -12,7 +12,7 @@ import PrintButton from '../../components/export/print_button';
 import StylePicker from '../../components/export/style_picker';
 import CloseButton from '../../components/header/close_button';
 
-// From these window widths, the options stand beside the preview.
+// From these window widths, the options are a column beside the preview.
 const MIN_WIDE_WIDTHS = {landscape: 560, portrait: 800};
 const OPTIONS_COLUMN_WIDTH = 320;
 

@@ -2,10 +2,6 @@ import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {flattenTree} from '../../files/indexing/trees';
-import {SCREEN_MARGIN} from '../../theme/metrics';
-import {formatGroupPath} from '../../utils/formatting';
-import {getParentPath} from '../../utils/paths';
 import Banner from '../../components/base/banner';
 import Button from '../../components/base/button';
 import CardSegment from '../../components/base/card_segment';
@@ -17,6 +13,10 @@ import SectionTitle from '../../components/base/section_title';
 import {useStore} from '../../components/base/store_context';
 import CloseButton from '../../components/header/close_button';
 import TextButton from '../../components/header/text_button';
+import {flattenTree} from '../../files/indexing/trees';
+import {SCREEN_MARGIN} from '../../theme/metrics';
+import {formatGroupPath} from '../../utils/formatting';
+import {getParentPath} from '../../utils/paths';
 
 const INDENT_WIDTH = 20;
 // Deeper groups show their parent's path instead of indenting further.

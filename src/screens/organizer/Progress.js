@@ -1,13 +1,13 @@
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {formatCount, formatNumber} from '../../utils/formatting';
 import {useAnnouncement} from '../../components/base/announcement';
 import Button from '../../components/base/button';
 import Label from '../../components/base/label';
 import Overlay from '../../components/base/overlay';
 import ProgressIndicator from '../../components/base/progress_indicator';
 import {useStore} from '../../components/base/store_context';
+import {formatCount, formatNumber} from '../../utils/formatting';
 
 function getProgressLabel({completedCount, totalCount}) {
   return totalCount === null

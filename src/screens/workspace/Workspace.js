@@ -20,7 +20,7 @@ function WorkspaceScreen() {
   const insets = useSafeAreaInsets();
   const {isTablet, isLibraryVisible, isEditorVisible, windowWidth} = layout;
   const {hiddenRatio, edgeSwipe} = useEditorSlide({
-    isInFront: isEditorVisible,
+    isOnTop: isEditorVisible,
     isAnimated: !isTablet && !layout.isMotionReduced,
     isSwipeEnabled: !isTablet,
     width: windowWidth,

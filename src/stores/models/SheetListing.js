@@ -14,7 +14,7 @@ import LibraryScoped from './LibraryScoped';
 
 const DATE_FIELDS = {modified: 'modifiedAt', created: 'createdAt', name: null};
 
-// What the Library pane lists, and in which order.
+// The Browser store's state and views: what the Library pane lists, in which order.
 const SheetListing = LibraryScoped.named('SheetListing')
   .props({
     sortOrder: types.optional(

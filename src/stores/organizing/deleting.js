@@ -110,7 +110,7 @@ export async function confirmAndDelete(root, path) {
   ) {
     return;
   }
-  const keepSheets = root.deletedSheets.keepDeletedSheets;
+  const keepSheets = root.deletedSheets.storeAppDeletions;
   // The system deletes a directory in one call, which cannot be stopped.
   await organizer.runTask(
     `Deleting “${name}”`,

@@ -6,7 +6,7 @@ import EmptyState from '../../components/base/empty_state';
 import LoadingState from '../../components/base/loading_state';
 import {useStore} from '../../components/base/store_context';
 
-function LoadingScreen() {
+function StartupScreen() {
   const store = useStore();
   if (store.startStatus === 'starting') {
     return <LoadingState message="Opening your library…" />;
@@ -28,4 +28,4 @@ function LoadingScreen() {
   );
 }
 
-export default observer(LoadingScreen);
+export default observer(StartupScreen);
