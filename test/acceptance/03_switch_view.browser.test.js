@@ -1,3 +1,4 @@
+import {HEADER_HEIGHT} from '../../src/theme/metrics';
 import {waitUntil} from '../support/editor_host';
 import {setUpPreviewSuite} from '../support/preview_suite';
 
@@ -17,6 +18,7 @@ it('keeps the selected text selected and visible from Raw to Formatted', async (
     expect(await word.count()).toBe(1);
   });
   await word.dblclick({position: {x: 40, y: 8}});
+  expect(await app.getSelectedText()).toBe('causeway');
 
   await app.tapControl('tab', 'Formatted');
 
@@ -24,7 +26,7 @@ it('keeps the selected text selected and visible from Raw to Formatted', async (
   await waitUntil(async () => {
     const {y, height} = await word.boundingBox();
     expect(await app.getSelectedText()).toBe('causeway');
-    expect(y).toBeGreaterThan(52);
-    expect(y + height).toBeLessThan(844);
+    expect(y).toBeGreaterThan(HEADER_HEIGHT);
+    expect(y + height).toBeLessThan(app.page.viewportSize().height);
   });
 });

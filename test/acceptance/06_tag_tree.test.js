@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton} from '../support/interactions';
 import {
   listSheetNames,
   openCollections,
@@ -12,17 +13,31 @@ const FILES = {
   'Other.md': '#projects',
 };
 
+function listProjectRowLabels() {
+  return screen
+    .getAllByRole('button', {name: /^#project\b.*sheets?$/})
+    .map(row => row.props.accessibilityLabel);
+}
+
 it('shows project › draft and project › final in the tag tree', async () => {
   await renderApp({files: FILES});
 
   await openCollections();
 
-  const rows = screen.getAllByRole('button', {name: /^#project\b.*sheets?$/});
-  expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+  expect(listProjectRowLabels()).toEqual([
     '#project, 2 sheets',
     '#project/draft, 1 sheet',
     '#project/final, 1 sheet',
   ]);
+});
+
+it('nests draft and final in project', async () => {
+  await renderApp({files: FILES});
+  await openCollections();
+
+  await pressButton('Collapse #project');
+
+  expect(listProjectRowLabels()).toEqual(['#project, 2 sheets']);
 });
 
 it('lists both sheets when "project" is selected', async () => {

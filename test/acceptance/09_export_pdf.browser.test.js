@@ -1,34 +1,33 @@
 import fs from 'node:fs';
 import {createPng} from '../export/support/image_files';
 import {readPdfPages} from '../export/support/pdf_reader';
-import {openPreview} from '../support/preview';
+import {setUpPreviewSuite} from '../support/preview_suite';
+
+const openApp = setUpPreviewSuite();
+
+const FILES = {
+  'Road.md':
+    '# The Road\n\nThe ferry left at six.\n\n![Coast](assets/coast.png)\n\n# The Light\n',
+  'assets/coast.png': createPng(120, 60),
+};
 
 it('exports a Book PDF in which another reader finds the image', async () => {
-  const {page, closePreview} = await openPreview({
-    files: {
-      'Road.md':
-        '# The Road\n\nThe ferry left at six.\n\n![Coast](assets/coast.png)\n',
-      'assets/coast.png': createPng(120, 60),
+  const app = await openApp({files: FILES});
+  await app.openSheet('Road');
+  await app.selectMoreItem('Export');
+  await app.tapControl('radio', 'Book');
+
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.tapButton('Export PDF'),
+  ]);
+
+  // Unlike the default style, Book starts each chapter on a new page.
+  expect(readPdfPages(fs.readFileSync(await download.path()))).toMatchObject([
+    {
+      text: expect.stringMatching(/The Road\s+The ferry left at six\./),
+      images: [{width: 120, height: 60}],
     },
-  });
-  try {
-    await page.getByRole('button', {name: 'Road', exact: true}).click();
-    await page.getByRole('button', {name: 'More'}).click();
-    await page.getByRole('menuitem', {name: 'Export'}).click();
-    await page.getByRole('radio', {name: 'Book'}).click();
-
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      page.getByRole('button', {name: 'Export PDF'}).click(),
-    ]);
-
-    expect(readPdfPages(fs.readFileSync(await download.path()))).toMatchObject([
-      {
-        text: expect.stringMatching(/The Road\s+The ferry left at six\./),
-        images: [{width: 120, height: 60}],
-      },
-    ]);
-  } finally {
-    await closePreview();
-  }
+    {text: expect.stringContaining('The Light')},
+  ]);
 });

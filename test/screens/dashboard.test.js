@@ -89,7 +89,7 @@ describe('the outline', () => {
   describe('of a novel', () => {
     const text = Array.from(
       {length: 500},
-      (_, index) => `# C${index + 100}\n`,
+      (_element, index) => `# C${index + 100}\n`,
     ).join('');
 
     it('starts around the current section', async () => {

@@ -90,7 +90,7 @@ it('makes no request to open, edit, preview or export a sheet full of remote con
   ]);
 }, 120000);
 
-it('shows one sheet of paper for each page of the preview', async () => {
+it('starts a preview page for each chapter in the Book style', async () => {
   const {page, previewFrame} = await editAndOpenExport({
     'Plan.md': '# One\n\na\n\n# Two\n\nb\n\n# Three\n\nc',
   });

@@ -144,6 +144,7 @@ describe('the preview', () => {
       fireEvent(killedWebView, 'contentProcessDidTerminate'),
     );
 
+    // A failing toBe would print both element trees.
     expect(screen.getByLabelText('Preview') === killedWebView).toBe(false);
   });
 
@@ -154,29 +155,46 @@ describe('the preview', () => {
     expect(screen.getByRole('button', {name: 'Export PDF'})).toBeDisabled();
   });
 
-  it('loads on Try Again once the sheet is back', async () => {
-    expectWarnings();
-    const app = await renderApp({files: {'Plan.md': 'Text'}});
-    await openMenu('Plan');
-    app.libraryFiles.removeItem('Plan.md');
-    await pressControl('menuitem', 'Export');
-    expect(
-      screen.getByText('“Plan” is no longer in your folder.'),
-    ).toBeOnTheScreen();
+  describe('of a missing sheet', () => {
+    async function openExportOfMissingSheet() {
+      expectWarnings();
+      const app = await renderApp({files: {'Plan.md': 'Text'}});
+      await openMenu('Plan');
+      app.libraryFiles.removeItem('Plan.md');
+      await pressControl('menuitem', 'Export');
+      return app;
+    }
 
-    app.libraryFiles.setFile('Plan.md', 'Back');
-    await pressButton('Try Again');
+    it('gives the reason', async () => {
+      await openExportOfMissingSheet();
 
-    expect(getPreviewHtml()).toContain('<p>Back</p>');
+      expect(
+        screen.getByText('“Plan” is no longer in your folder.'),
+      ).toBeOnTheScreen();
+    });
+
+    it('loads on Try Again once the file exists', async () => {
+      const app = await openExportOfMissingSheet();
+      app.libraryFiles.setFile('Plan.md', 'Back');
+
+      await pressButton('Try Again');
+
+      expect(getPreviewHtml()).toContain('<p>Back</p>');
+    });
   });
 });
 
 describe('skipped images', () => {
-  it('are named before the export, which then asks nothing', async () => {
-    const app = await openExport('Text ![](gone.png)');
+  it('are named before the export', async () => {
+    await openExport('Text ![](gone.png)');
+
     expect(
       screen.getByText('gone.png: not found in your folder'),
     ).toBeOnTheScreen();
+  });
+
+  it('need no confirmation once they have been named', async () => {
+    const app = await openExport('Text ![](gone.png)');
 
     await pressButton('Export PDF');
 

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {
   pressButton,
   pressControl,
@@ -8,7 +9,6 @@ import {
   TABLET_WINDOW,
   WIDE_TABLET_WINDOW,
 } from '../support/interactions';
-import {Platform} from 'react-native';
 import {renderApp} from '../support/render_app';
 
 const PORTRAIT_TABLET_WINDOW = {width: 834, height: 1194};
@@ -54,10 +54,10 @@ it('hides the Library on a tablet on request', async () => {
 });
 
 it.each([
-  ['a phone in landscape', {width: 844, height: 390}, false],
-  ['a tablet window under 700 pt', {width: 678, height: 834}, false],
-  ['a tablet in portrait', PORTRAIT_TABLET_WINDOW, true],
-])('offers Dual on %s: %p', async (_description, windowSize, isExpected) => {
+  ['a phone in landscape', false, {width: 844, height: 390}],
+  ['a tablet window under 700 pt', false, {width: 678, height: 834}],
+  ['a tablet in portrait', true, PORTRAIT_TABLET_WINDOW],
+])('offers Dual on %s: %p', async (_description, isExpected, windowSize) => {
   await openNotes(windowSize);
 
   expect(screen.queryByRole('tab', {name: 'Dual'}) !== null).toBe(isExpected);

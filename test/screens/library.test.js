@@ -257,7 +257,7 @@ describe('a sheet from another device', () => {
 
 describe('a scan', () => {
   it('shows its progress above a usable list', async () => {
-    const paths = Array.from({length: 30}, (_, index) => `${index}.md`);
+    const paths = Array.from({length: 30}, (_element, index) => `${index}.md`);
     await renderApp({
       files: Object.fromEntries(paths.map(path => [path, 'text'])),
       prepareServices: ({libraryFiles}) =>

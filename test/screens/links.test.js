@@ -40,11 +40,11 @@ function tapLink(link) {
 }
 
 async function sendRequest(type, payload) {
-  let answer;
+  let response;
   await performAction(() => {
-    answer = app.editorPage.sendDocumentRequest(type, payload);
+    response = app.editorPage.sendDocumentRequest(type, payload);
   });
-  return answer;
+  return response;
 }
 
 describe('a link to a sheet', () => {
@@ -151,7 +151,7 @@ describe('an external link', () => {
   beforeEach(() => openStartSheet());
 
   it.each(['https://a.example/', 'mailto:a@a.example', 'tel:123'])(
-    '%s goes to the system',
+    '%s is opened by the system',
     async url => {
       await tapLink(createUrlLink(url));
 
@@ -161,7 +161,7 @@ describe('an external link', () => {
 
   // eslint-disable-next-line no-script-url
   it.each(['javascript:void(0)', 'file:///a.md', 'notes.pdf'])(
-    '%s does not',
+    '%s is refused',
     async url => {
       await tapLink(createUrlLink(url));
 
@@ -170,7 +170,7 @@ describe('an external link', () => {
     },
   );
 
-  it('says when no app takes it', async () => {
+  it('reports a URL that no app handles', async () => {
     expectWarnings();
     app.systemLinks.openUrl.mockRejectedValue(new Error('No handler'));
 
@@ -231,8 +231,8 @@ describe('suggestions', () => {
   ])('for the %s "%s" are %j', async (kind, query, expectedTexts) => {
     const completions = await sendRequest('suggestCompletions', {kind, query});
 
-    expect(completions.map(({insertText}) => insertText).sort()).toEqual(
-      [...expectedTexts].sort(),
+    expect(completions.map(({insertText}) => insertText)).toEqual(
+      expectedTexts,
     );
   });
 

@@ -8,7 +8,7 @@ import {
 import {renderApp} from '../support/render_app';
 
 const FILES = {'Plan.md': 'One two', 'Ideas.md': '#seed', 'Novel/Tides.md': ''};
-const AUTOSAVE_DELAY = 1000;
+const AUTOSAVE_DELAY_MS = 1000;
 
 function getComponentName({type}) {
   return type.displayName ?? type.name ?? type.type?.name ?? type.render?.name;
@@ -34,7 +34,7 @@ describe.each([
   async function openPlan() {
     const app = await renderApp({files: FILES, windowSize});
     await app.openSheet('Plan');
-    await advanceTime(AUTOSAVE_DELAY);
+    await advanceTime(AUTOSAVE_DELAY_MS);
     return app;
   }
 
@@ -73,12 +73,14 @@ describe.each([
   });
 });
 
-it('leaves the tree of groups and tags alone after an autosave', async () => {
+it('does not render the tree of groups and tags after an autosave', async () => {
   const app = await renderApp({files: FILES, windowSize: WIDE_TABLET_WINDOW});
   await app.openSheet('Plan');
   await app.typeText(' three');
 
-  const names = await listRenderedComponents(() => advanceTime(AUTOSAVE_DELAY));
+  const names = await listRenderedComponents(() =>
+    advanceTime(AUTOSAVE_DELAY_MS),
+  );
 
   expect(names).toContain('SheetStatus');
   expect(names).not.toContain('CollectionList');

@@ -1,5 +1,6 @@
 import {expectWarnings} from '../support/console_output';
 import {selectMenuItem, WIDE_TABLET_WINDOW} from '../support/interactions';
+import {failFileCalls} from '../support/organizing';
 import {renderApp} from '../support/render_app';
 
 function getWrittenText({exportFiles}) {
@@ -26,10 +27,7 @@ describe('Share File', () => {
       windowSize: WIDE_TABLET_WINDOW,
     });
     await app.openSheet('Plan');
-    app.libraryFiles.setInterceptor(
-      ({method}) =>
-        method === 'replaceFile' && Promise.reject(new Error('EIO')),
-    );
+    failFileCalls(app, 'replaceFile');
     await app.typeText(' two');
 
     await selectMenuItem('Plan', 'Share File');

@@ -45,7 +45,7 @@ function hasLowContrast(firstColor, secondColor) {
 }
 
 it.each(PALETTE_CASES)(
-  'holds text at 4.5:1 in %s %s',
+  'gives text a contrast of 4.5:1 in %s %s',
   (_themeId, _scheme, palette) => {
     const failingPairs = TOKEN_PAIRS.filter(([text, surface]) =>
       hasLowContrast(palette[text], palette[surface]),
@@ -56,7 +56,7 @@ it.each(PALETTE_CASES)(
 );
 
 it.each(PALETTE_CASES)(
-  'holds the swatches at 4.5:1 on the %s %s page',
+  'gives the swatches a contrast of 4.5:1 on the %s %s page',
   (_themeId, scheme, palette) => {
     const failingSwatches = SWATCHES.filter(swatch =>
       hasLowContrast(swatch[scheme], palette.background),

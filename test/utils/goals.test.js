@@ -31,7 +31,7 @@ describe('parseTarget', () => {
     ['2.000', 2000],
     ['２０００', 2000],
     ['1,000,000', 1000000],
-  ])('reads "%s" as %i', (text, target) => {
+  ])('parses "%s" as %i', (text, target) => {
     expect(parseTarget(text)).toEqual({target});
   });
 
@@ -59,7 +59,7 @@ describe('getGoalProgress', () => {
     ['about', 100, 111, 'over'],
     ['about', 15, 13, 'under'],
     ['about', 15, 16, 'met'],
-  ])('rates %s %i at %i as %s', (mode, target, wordCount, status) => {
+  ])('classifies %s %i at %i as %s', (mode, target, wordCount, status) => {
     const progress = getGoalProgress(createGoal({mode, target}), {wordCount});
 
     expect(progress.status).toBe(status);
@@ -128,7 +128,7 @@ describe('describeGoal', () => {
     ['2027-01-13', 'At least · due tomorrow'],
     ['2027-01-19', 'At least · due 19 January'],
     ['2028-03-01', 'At least · due 1 March 2028'],
-  ])('words the deadline %s as "%s"', (deadline, termsLabel) => {
+  ])('formats the deadline %s as "%s"', (deadline, termsLabel) => {
     expect(describeWordCount({deadline}, 0).termsLabel).toBe(termsLabel);
   });
 });

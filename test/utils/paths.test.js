@@ -30,7 +30,7 @@ it.each([
   ['', 'a/d.md', 'a/d.md'],
   ['a', 'a/d.md', 'd.md'],
 ])(
-  'relates from "%s" the path %s as %s',
+  'gives the path from "%s" to %s as %s',
   (directoryPath, targetPath, expectedPath) => {
     expect(getRelativePath(directoryPath, targetPath)).toBe(expectedPath);
   },

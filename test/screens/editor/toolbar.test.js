@@ -49,17 +49,29 @@ describe('formatting', () => {
     ]);
   });
 
-  it('shows which commands are active and which are disabled', async () => {
+  it('marks an active command as selected', async () => {
     const app = await startTyping();
 
     await performAction(() =>
       app.editorPage.sendMessage('commandStateChanged', {
         activeCommandIds: ['italic'],
-        disabledCommandIds: ['redo'],
+        disabledCommandIds: [],
       }),
     );
 
     expect(screen.getByRole('button', {name: 'Italic'})).toBeSelected();
+  });
+
+  it('disables a command that the page cannot run', async () => {
+    const app = await startTyping();
+
+    await performAction(() =>
+      app.editorPage.sendMessage('commandStateChanged', {
+        activeCommandIds: [],
+        disabledCommandIds: ['redo'],
+      }),
+    );
+
     expect(screen.getByRole('button', {name: 'Redo'})).toBeDisabled();
   });
 });

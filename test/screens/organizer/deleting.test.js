@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {DATABASE_FILE_NAME} from '../../../src/database/open_database';
 import {expectWarnings} from '../../support/console_output';
 import {
   advanceTime,
@@ -13,7 +14,6 @@ import {
   readLibrary,
 } from '../../support/organizing';
 import {renderApp} from '../../support/render_app';
-import {DATABASE_FILE_NAME} from '../../../src/database/open_database';
 
 const GROUP_FILES = {
   'a/One.md': 'one',
@@ -22,7 +22,7 @@ const GROUP_FILES = {
   'a/.git/HEAD': 'ref',
 };
 
-async function listKeptTexts({sqlite}) {
+async function listDeletedTexts({sqlite}) {
   const connection = await sqlite.openConnection(DATABASE_FILE_NAME);
   const rows = await connection.execute(
     'SELECT text FROM deleted_sheets ORDER BY text',
@@ -77,7 +77,7 @@ describe('deleting a sheet', () => {
 
     await app.answerDialog('Delete');
 
-    expect(await listKeptTexts(app)).toEqual(['new']);
+    expect(await listDeletedTexts(app)).toEqual(['new']);
   });
 
   it('keeps the file when its text cannot be stored', async () => {
@@ -135,7 +135,7 @@ describe('deleting an open sheet', () => {
 
     await app.answerDialog('Delete');
 
-    expect(await listKeptTexts(app)).toEqual(['one two']);
+    expect(await listDeletedTexts(app)).toEqual(['one two']);
   });
 
   it('keeps both texts when another device changed it too', async () => {
@@ -144,7 +144,7 @@ describe('deleting an open sheet', () => {
 
     await app.answerDialog('Delete');
 
-    expect(await listKeptTexts(app)).toEqual(['one two', 'theirs']);
+    expect(await listDeletedTexts(app)).toEqual(['one two', 'theirs']);
     expect(screen.getByText('No sheets yet')).toBeOnTheScreen();
   });
 
@@ -180,17 +180,17 @@ describe('deleting a group', () => {
     },
   );
 
-  it('keeps every sheet, also one that arrives during the question', async () => {
+  it('keeps every sheet, also one that arrives while the dialog is open', async () => {
     const app = await askToDeleteGroup();
     app.libraryFiles.setFile('a/Three.md', 'three');
 
     await app.answerDialog('Delete');
 
-    expect(await listKeptTexts(app)).toEqual(['one', 'three', 'two']);
+    expect(await listDeletedTexts(app)).toEqual(['one', 'three', 'two']);
     expect(readLibrary(app)).toEqual({});
   });
 
-  it('asks again when another file arrives during the question', async () => {
+  it('asks again when another file arrives while the dialog is open', async () => {
     const app = await askToDeleteGroup({files: {'a/One.md': ''}});
     app.libraryFiles.setFile('a/scan.pdf', 'pdf');
 
@@ -201,11 +201,18 @@ describe('deleting a group', () => {
     );
   });
 
+  it('calls a group with only a hidden file empty', async () => {
+    const app = await askToDeleteGroup({
+      files: {'a/.DS_Store': '', 'B.md': ''},
+    });
+
+    expect(app.dialogs.getOpenDialog().message).toBe('This group is empty.');
+  });
+
   it('removes an empty group from the Library', async () => {
     const app = await askToDeleteGroup({
       files: {'a/.DS_Store': '', 'B.md': ''},
     });
-    expect(app.dialogs.getOpenDialog().message).toBe('This group is empty.');
 
     await app.answerDialog('Delete');
 

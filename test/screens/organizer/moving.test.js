@@ -34,7 +34,7 @@ describe('moving a sheet', () => {
     expect(screen.getByRole('button', {name: 'Move'})).toBeDisabled();
   });
 
-  it('can create the group on the way', async () => {
+  it('can create the group from the Move screen', async () => {
     const app = await renderApp({files: {'N.md': ''}});
     await selectMenuItem('N', 'Move');
     await pressButton('New group');
@@ -117,19 +117,22 @@ describe('the images of a moved sheet', () => {
   it.each([
     ['has none', {'b/X.md': ''}],
     ['has an identical one', {'b/assets/p.png': 'original'}],
-  ])('keep their source when the group %s', async (title, groupFiles) => {
-    const otherFiles = {...sharedFiles, ...groupFiles};
-    const text = '<img src="assets/p.png" width="80">';
-    const app = await renderApp({files: {...otherFiles, 'a/N.md': text}});
+  ])(
+    'keep their source when the group %s',
+    async (_description, groupFiles) => {
+      const otherFiles = {...sharedFiles, ...groupFiles};
+      const text = '<img src="assets/p.png" width="80">';
+      const app = await renderApp({files: {...otherFiles, 'a/N.md': text}});
 
-    await moveItem('N', 'b');
+      await moveItem('N', 'b');
 
-    expect(readLibrary(app)).toEqual({
-      ...otherFiles,
-      'b/N.md': text,
-      'b/assets/p.png': 'original',
-    });
-  });
+      expect(readLibrary(app)).toEqual({
+        ...otherFiles,
+        'b/N.md': text,
+        'b/assets/p.png': 'original',
+      });
+    },
+  );
 
   it.each([
     ['![](img/q.png)', '![](../a/img/q.png)'],

@@ -11,7 +11,10 @@ import {renderApp} from '../../support/render_app';
 describe('a slow rename', () => {
   const files = {
     ...Object.fromEntries(
-      Array.from({length: 12}, (_, index) => [`S${index}.md`, 'See [[Old]]']),
+      Array.from({length: 12}, (_element, index) => [
+        `S${index}.md`,
+        'See [[Old]]',
+      ]),
     ),
     'Old.md': '',
   };
@@ -25,9 +28,14 @@ describe('a slow rename', () => {
     return app;
   }
 
-  it('shows its progress until it is done', async () => {
-    const app = await startUpdatingLinks();
+  it('shows its progress', async () => {
+    await startUpdatingLinks();
+
     expect(screen.getByText('4 of 12 sheets')).toBeOnTheScreen();
+  });
+
+  it('replaces its progress with a toast when it is done', async () => {
+    const app = await startUpdatingLinks();
 
     await advanceTime(5000);
 

@@ -144,7 +144,7 @@ describe('the links to a renamed sheet', () => {
       'b/X.md',
       '[[a/New]]',
     ],
-  ])('change %s', async (title, files, path, expectedText) => {
+  ])('change %s', async (_description, files, path, expectedText) => {
     const app = await renderApp({files});
     await renameItem('Old', 'New');
 

@@ -133,7 +133,7 @@ describe('choosing', () => {
 });
 
 describe('opening and leaving', () => {
-  it('stays closed after Later, while typing goes on', async () => {
+  it('stays closed after Later, while typing continues', async () => {
     const app = await renderConflict();
 
     await pressButton('Later');

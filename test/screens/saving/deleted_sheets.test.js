@@ -46,7 +46,7 @@ async function renderDeletedSheet() {
   };
 }
 
-async function removeForGood(app, answer = 'Remove for Good') {
+async function removePermanently(app, answer = 'Remove for Good') {
   await pressButton('Plan');
   await pressButton('Remove for Good');
   await app.answerDialog(answer);
@@ -115,7 +115,7 @@ describe('permanent removal', () => {
   it('also removes the versions and the goal', async () => {
     const app = await renderDeletedSheet();
 
-    await removeForGood(app);
+    await removePermanently(app);
 
     expect(screen.getByText('Nothing deleted')).toBeOnTheScreen();
     expect(await app.listVersions()).toEqual([]);
@@ -125,7 +125,7 @@ describe('permanent removal', () => {
   it('does nothing on Cancel', async () => {
     const app = await renderDeletedSheet();
 
-    await removeForGood(app, 'Cancel');
+    await removePermanently(app, 'Cancel');
 
     expect(screen.getByRole('button', {name: 'Restore'})).toBeOnTheScreen();
     expect(await app.listVersions()).toHaveLength(1);
@@ -135,7 +135,7 @@ describe('permanent removal', () => {
     const app = await renderDeletedSheet();
     app.libraryFiles.setFile(PATH, 'other');
 
-    await removeForGood(app);
+    await removePermanently(app);
 
     expect(await app.listVersions()).toHaveLength(1);
   });

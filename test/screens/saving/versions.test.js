@@ -45,15 +45,33 @@ describe('taking versions', () => {
     expect(await app.listVersions()).toEqual([]);
   });
 
-  it('saves the file and a version on the shortcut, with a toast', async () => {
-    const app = await renderWithSheet({files: {'Plan.md': ''}});
-    await app.typeText('one');
+  describe('with the shortcut', () => {
+    async function saveTypedText() {
+      const app = await renderWithSheet({files: {'Plan.md': ''}});
+      await app.typeText('one');
+      await app.runShortcut('saveVersion');
+      return app;
+    }
 
-    await app.runShortcut('saveVersion');
+    it('stores a manual version', async () => {
+      const app = await saveTypedText();
 
-    expect(await app.listVersions()).toEqual([{reason: 'manual', text: 'one'}]);
-    expect(app.getFileText()).toBe('one');
-    expect(app.toasts.showToast).toHaveBeenCalledWith('Version saved');
+      expect(await app.listVersions()).toEqual([
+        {reason: 'manual', text: 'one'},
+      ]);
+    });
+
+    it('writes the file without the autosave delay', async () => {
+      const app = await saveTypedText();
+
+      expect(app.getFileText()).toBe('one');
+    });
+
+    it('shows a toast', async () => {
+      const app = await saveTypedText();
+
+      expect(app.toasts.showToast).toHaveBeenCalledWith('Version saved');
+    });
   });
 
   it('says when a version cannot be saved', async () => {
@@ -81,10 +99,15 @@ describe('the screen', () => {
     ).toBeSelected();
   });
 
-  it('counts words without markup and stores the count', async () => {
-    const app = await renderEditedSheet();
+  it('counts words without markup', async () => {
+    await renderEditedSheet();
 
     expect(screen.getByText('3 words')).toBeOnTheScreen();
+  });
+
+  it('stores the word count', async () => {
+    const app = await renderEditedSheet();
+
     expect(await app.queryDatabase('SELECT word_count FROM versions')).toEqual([
       {word_count: 3},
     ]);
