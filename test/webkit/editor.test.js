@@ -39,6 +39,14 @@ function findPaneContent({driver}, view) {
   return driver.findElement(By.css(`.pane-${view} [aria-label="Sheet text"]`));
 }
 
+function expectPaneText(editor, view, expectedText) {
+  return waitUntil(async () =>
+    expect(await findPaneContent(editor, view).getText()).toContain(
+      expectedText,
+    ),
+  );
+}
+
 it.each(['raw', 'formatted'])('types blocks in %s', async view => {
   const editor = await browser.openEditor('‸', {view});
 
@@ -78,14 +86,10 @@ it('autocorrects inside bold text', async () => {
 it('hides markup away from the cursor in Formatted', async () => {
   const editor = await browser.openEditor(SAMPLE_TEXT);
 
-  await editor.saveScreenshot('formatted');
-
-  expect(await findPaneContent(editor, 'formatted').getText()).toContain(
-    'She had brought one bag.',
-  );
+  await expectPaneText(editor, 'formatted', 'She had brought one bag.');
 });
 
-it('ticks a task box on a click', async () => {
+it('checks a task box on a click', async () => {
   const editor = await browser.openEditor('‸a\n\n- [ ] b');
 
   await editor.driver.findElement(By.css('[role="checkbox"]')).click();
@@ -101,6 +105,7 @@ it('formats a selection made with the keyboard', async () => {
     .sendKeys(Key.ARROW_LEFT.repeat(3))
     .keyUp(Key.SHIFT)
     .perform();
+  await expectMarkedText(editor, 'one «two»');
 
   await editor.sendMessage('runCommand', {commandId: 'bold'});
 
@@ -128,9 +133,11 @@ it('keeps the selection from Raw to Formatted', async () => {
     view: 'formatted',
   });
 
-  expect(
-    await editor.driver.executeScript('return String(getSelection())'),
-  ).toBe('bold');
+  await waitUntil(async () =>
+    expect(
+      await editor.driver.executeScript('return String(getSelection())'),
+    ).toBe('bold'),
+  );
 });
 
 it('keeps the reading position from Formatted to Raw', async () => {
@@ -159,12 +166,12 @@ it('dims the other sentences in Focus', async () => {
     composition: true,
   });
 
-  await editor.saveScreenshot('writing_modes');
-
-  const dimmedText = await editor.driver
-    .findElement(By.css('.dimmed-text'))
-    .getText();
-  expect(dimmedText.trim()).toBe('She had brought one bag.');
+  await waitUntil(async () => {
+    const dimmedText = await editor.driver
+      .findElement(By.css('.dimmed-text'))
+      .getText();
+    expect(dimmedText.trim()).toBe('She had brought one bag.');
+  });
 });
 
 describe('Dual', () => {
@@ -174,11 +181,8 @@ describe('Dual', () => {
     const editor = await browser.openEditor(SAMPLE_TEXT, options);
 
     await editor.sendKeys(' *Late*.');
-    await editor.saveScreenshot('dual');
 
-    expect(await findPaneContent(editor, 'raw').getText()).toContain(
-      'waiting. *Late*.',
-    );
+    await expectPaneText(editor, 'raw', 'waiting. *Late*.');
   });
 
   it('has one undo history', async () => {

@@ -1,27 +1,23 @@
-import fs from 'node:fs';
 import http from 'node:http';
-import path from 'node:path';
 import {Builder} from 'selenium-webdriver';
 import {findFreePort} from 'selenium-webdriver/net/portprober';
 import {DriverService} from 'selenium-webdriver/remote';
 import {EDITOR_PAGE_HTML} from '../../src/editor/page_html';
-import {createRecordingHost, DEFAULT_APPEARANCE} from '../support/editor_host';
+import {
+  createRecordingHost,
+  DEFAULT_APPEARANCE,
+  waitUntil,
+} from '../support/editor_host';
 import {formatMarkedText, parseMarkedText} from '../support/marked_text';
 
-const SCREENSHOT_DIRECTORY = path.join(
-  __dirname,
-  '..',
-  '..',
-  'screenshots',
-  'webkit',
-);
+const ELEMENT_TIMEOUT_MS = 10000;
 
 // WebDriver has no channel from the page, so its messages queue until the next
 // exchange. The script precedes the page's content security policy.
 const BRIDGE_SCRIPT = `<script>
-  window.outbox = [];
+  window.queuedMessages = [];
   window.errors = [];
-  window.ReactNativeWebView = {postMessage: text => outbox.push(text)};
+  window.ReactNativeWebView = {postMessage: text => queuedMessages.push(text)};
   window.onerror = console.error = (...parts) => errors.push(parts.join(' '));
 </script>`;
 
@@ -29,7 +25,7 @@ const BRIDGE_SCRIPT = `<script>
 const EXCHANGE_SCRIPT = `
   const [texts, resolve] = arguments;
   texts.forEach(data => dispatchEvent(new MessageEvent('message', {data})));
-  requestAnimationFrame(() => requestAnimationFrame(() => resolve(outbox.splice(0))));
+  requestAnimationFrame(() => requestAnimationFrame(() => resolve(queuedMessages.splice(0))));
 `;
 
 async function startPageServer() {
@@ -68,6 +64,9 @@ async function openEditor(
 
   await driver.manage().window().setRect({width, height: 800});
   await driver.get(pageUrl);
+  await waitUntil(async () =>
+    expect(await driver.executeScript('return innerWidth')).toBe(width),
+  );
   host.sendMessage('setAppearance', DEFAULT_APPEARANCE);
   host.openDocument({...parseMarkedText(markedText), ...options});
   await sendMessage('focusEditor');
@@ -91,13 +90,6 @@ async function openEditor(
         ...host.getLastMessage('editorStateChanged'),
       });
     },
-
-    async saveScreenshot(name) {
-      await exchangeMessages();
-      fs.mkdirSync(SCREENSHOT_DIRECTORY, {recursive: true});
-      const outputPath = path.join(SCREENSHOT_DIRECTORY, `${name}.png`);
-      fs.writeFileSync(outputPath, await driver.takeScreenshot(), 'base64');
-    },
   };
 }
 
@@ -113,6 +105,7 @@ export async function launchWebKit() {
     .usingServer(await service.start())
     .withCapabilities({browserName: 'MiniBrowser'})
     .build();
+  await driver.manage().setTimeouts({implicit: ELEMENT_TIMEOUT_MS});
   const server = await startPageServer();
   const pageUrl = `http://127.0.0.1:${server.address().port}/`;
 

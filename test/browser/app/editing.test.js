@@ -6,8 +6,10 @@ import {PNG_BYTES} from '../../support/sample_images';
 
 const openApp = setUpPreviewSuite();
 
-function expectFileText(app, path, expectedText) {
-  return waitUntil(() => expect(app.readLibraryFile(path)).toBe(expectedText));
+// The page shows the previous sheet until the message that opens this one arrives.
+async function switchToSheet(app, name, text) {
+  await app.openSheet(name);
+  await app.editorFrame.getByText(text).waitFor();
 }
 
 async function typeAtEnd(app, text) {
@@ -21,11 +23,11 @@ it('puts the cursor in a new sheet and saves what is typed', async () => {
   await app.tapButton('New sheet');
   await app.page.getByRole('textbox', {name: 'Name'}).fill('Ideas');
   await app.page.keyboard.press('Enter');
-  await app.editorFrame.locator('.cm-focused').waitFor();
+  await app.waitForFocus();
 
   await app.page.keyboard.type('# Title');
 
-  await expectFileText(app, 'Ideas.md', '# Title');
+  await app.waitForFileText('Ideas.md', '# Title');
 });
 
 it('types where the first tap lands', async () => {
@@ -35,10 +37,10 @@ it('types where the first tap lands', async () => {
   await app.openSheet('Notes');
 
   await app.editorFrame.getByText('end').tap();
+  await app.waitForFocus();
   await app.page.keyboard.type('!');
 
-  await expectFileText(
-    app,
+  await app.waitForFileText(
     'Notes.md',
     '---\nk: v\n---\n\n# Title\n\n**x**\n\nend!\n',
   );
@@ -53,22 +55,22 @@ it('formats from the toolbar without taking the focus', async () => {
   await app.editorFrame.getByText('**').first().waitFor();
   await app.page.keyboard.type('word');
 
-  await expectFileText(app, 'Notes.md', 'a **word**');
+  await app.waitForFileText('Notes.md', 'a **word**');
 });
 
 it('keeps undo after a visit to the Library and another sheet', async () => {
   const app = await openApp({files: {'One.md': 'one', 'Two.md': 'two'}});
   await app.openSheet('One');
   await typeAtEnd(app, '!');
-  await expectFileText(app, 'One.md', 'one!');
+  await app.waitForFileText('One.md', 'one!');
   await app.tapButton('Back');
-  await app.openSheet('Two');
+  await switchToSheet(app, 'Two', 'two');
   await app.tapButton('Back');
-  await app.openSheet('One');
+  await switchToSheet(app, 'One', 'one!');
 
   await app.sheetText.press('Control+z');
 
-  await expectFileText(app, 'One.md', 'one');
+  await app.waitForFileText('One.md', 'one');
 });
 
 it('never undoes an edit of one sheet in another', async () => {
@@ -78,14 +80,13 @@ it('never undoes an edit of one sheet in another', async () => {
   });
   await app.openSheet('One');
   await typeAtEnd(app, '!');
-  await app.openSheet('Two');
-  await app.editorFrame.getByText('two').waitFor();
+  await switchToSheet(app, 'Two', 'two');
 
   await app.sheetText.press('Control+z');
   await typeAtEnd(app, '?');
 
-  await expectFileText(app, 'Two.md', 'two?');
-  await expectFileText(app, 'One.md', 'one!');
+  await app.waitForFileText('Two.md', 'two?');
+  await app.waitForFileText('One.md', 'one!');
 });
 
 it('keeps undo when the window changes from tablet to phone layout', async () => {
@@ -95,12 +96,13 @@ it('keeps undo when the window changes from tablet to phone layout', async () =>
   });
   await app.openSheet('One');
   await typeAtEnd(app, '!');
-  await expectFileText(app, 'One.md', 'one!');
+  await app.waitForFileText('One.md', 'one!');
 
   await app.page.setViewportSize({width: 375, height: 834});
+  await app.page.getByRole('button', {name: 'Back'}).waitFor();
   await app.sheetText.press('Control+z');
 
-  await expectFileText(app, 'One.md', 'one');
+  await app.waitForFileText('One.md', 'one');
 });
 
 it('opens the grid on the tapped cell and saves it', async () => {
@@ -113,8 +115,7 @@ it('opens the grid on the tapped cell and saves it', async () => {
   await app.page.locator('input:focus').fill('Rome');
   await app.tapButton('Save');
 
-  await expectFileText(
-    app,
+  await app.waitForFileText(
     'Trip.md',
     '| City | Days |\n| ---- | ---- |\n| Rome | 3    |\n',
   );
@@ -129,13 +130,12 @@ it('writes a width when a corner of an image is dragged', async () => {
   });
   await app.openSheet('Trip');
   await app.editorFrame.getByAltText('Map').tap();
-  const {x, y} = await app.page
-    .getByTestId('bottomRightResizeHandle')
-    .boundingBox();
+  const handle = app.page.getByTestId('bottomRightResizeHandle');
+  await handle.hover();
+  const {x, y, height} = await handle.boundingBox();
 
-  await app.page.mouse.move(x + 22, y + 22);
   await app.page.mouse.down();
-  await app.page.mouse.move(x + 22 + 500, y + 22, {steps: 10});
+  await app.page.mouse.move(x + 500, y + height / 2, {steps: 10});
   await app.page.mouse.up();
 
   await waitUntil(() =>

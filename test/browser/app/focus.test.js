@@ -1,5 +1,4 @@
-// Typing continues after a bar or a screen has had the keyboard.
-import {waitUntil} from '../../support/editor_host';
+// Typing continues after a bar or a screen has had the focus.
 import {TABLET_VIEWPORT} from '../../support/preview';
 import {setUpPreviewSuite} from '../../support/preview_suite';
 
@@ -16,9 +15,9 @@ async function openFocusedSheet() {
 }
 
 async function expectTypingResult(app, path, expectedText) {
-  await app.editorFrame.locator('.cm-focused').waitFor();
+  await app.waitForFocus();
   await app.page.keyboard.type('!');
-  await waitUntil(() => expect(app.readLibraryFile(path)).toBe(expectedText));
+  await app.waitForFileText(path, expectedText);
 }
 
 it('types over the match after Find closes', async () => {
@@ -32,10 +31,11 @@ it('types over the match after Find closes', async () => {
   await expectTypingResult(app, 'One.md', 'first !');
 });
 
-it('types in the sheet that the Quick Open shortcut led to', async () => {
+it('types in the sheet that the Quick Open shortcut opened', async () => {
   const app = await openFocusedSheet();
   await app.page.keyboard.press('Control+o');
   await app.page.locator('input:focus').fill('two');
+  await app.page.getByRole('button', {name: /^Two, /}).waitFor();
 
   await app.page.keyboard.press('Enter');
 
@@ -43,11 +43,12 @@ it('types in the sheet that the Quick Open shortcut led to', async () => {
   await expectTypingResult(app, 'Two.md', '!two');
 });
 
-it('types on after the Dashboard that a shortcut opened', async () => {
+it('continues typing after the Dashboard that a shortcut opened', async () => {
   const app = await openFocusedSheet();
   await app.page.keyboard.press('Control+Shift+d');
 
   await app.tapButton('Done');
+  await app.page.getByRole('button', {name: 'Done'}).waitFor({state: 'hidden'});
 
   await expectTypingResult(app, 'One.md', '!first word');
 });

@@ -1,4 +1,3 @@
-import {waitUntil} from '../../support/editor_host';
 import {setUpPreviewSuite} from '../../support/preview_suite';
 
 const openApp = setUpPreviewSuite();
@@ -13,13 +12,9 @@ it('undoes the typing, and not the link rewrite, after a rename', async () => {
   await app.page.getByRole('textbox', {name: 'Name'}).fill('New');
   await app.tapButton('Rename');
   await app.tapButton('Update Links');
-  await waitUntil(() =>
-    expect(app.readLibraryFile('New.md')).toBe('[[New]] text!'),
-  );
+  await app.waitForFileText('New.md', '[[New]] text!');
 
   await app.sheetText.press('Control+z');
 
-  await waitUntil(() =>
-    expect(app.readLibraryFile('New.md')).toBe('[[New]] text'),
-  );
+  await app.waitForFileText('New.md', '[[New]] text');
 });
