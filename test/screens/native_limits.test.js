@@ -1,6 +1,7 @@
 // Limits of the native views that Jest's renderer and the preview do not enforce.
 import {screen} from '@testing-library/react-native';
 import {MenuView} from '../fakes/views';
+import {pressButton} from '../support/interactions';
 import {renderApp} from '../support/render_app';
 
 async function openSheet() {
@@ -41,4 +42,15 @@ it('renders no string outside a Text while Find is open', async () => {
   await app.runShortcut('find');
 
   expect(listStringsOutsideText(screen.UNSAFE_root)).toEqual([]);
+});
+
+it('names a slider by accessibilityLabel, since its native view ignores aria-label', async () => {
+  await renderApp();
+
+  await pressButton('Settings');
+
+  expect(screen.getByLabelText('Line spacing')).toHaveProp(
+    'accessibilityLabel',
+    'Line spacing',
+  );
 });

@@ -22,7 +22,8 @@ function SliderRow({name}) {
     <View style={styles.row}>
       <Label style={styles.label}>{label}</Label>
       <Slider
-        aria-label={label}
+        // The native slider ignores aria-label.
+        accessibilityLabel={label}
         minimumValue={min}
         maximumValue={max}
         step={10 ** -decimalCount}
