@@ -7,8 +7,6 @@ import {findSentenceRanges} from './sentences';
 import {normalizeSourceText} from './source_text';
 import {parseNextChunk, readBlock} from './text_blocks';
 
-export {findHeading} from './headings';
-
 const EXCERPT_LENGTH = 160;
 const CONTEXT_MARGIN = 70;
 const SLICE_DURATION_MS = 12;

@@ -6,7 +6,8 @@ import {
   listSheetCompletions,
   listTagCompletions,
 } from '../files/link_targets';
-import {analyzeSheetInSlices, findHeading} from '../markdown/analysis';
+import {analyzeSheetInSlices} from '../markdown/analysis';
+import {findHeading} from '../markdown/headings';
 import {isExternalUrlAllowed, isSheetLink} from '../markdown/link_resolution';
 import {formatGroupPath} from '../utils/formatting';
 import {confirmAction} from './confirmation';
