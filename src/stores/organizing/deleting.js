@@ -59,18 +59,6 @@ function confirmContents(root, path, contents) {
   });
 }
 
-// Resolves to the paths of the sheets to delete, or to null for a cancellation.
-// Files can arrive while the question is open, so the group is listed again.
-async function confirmSheetPaths(root, path, shownContents) {
-  if (!(await confirmContents(root, path, shownContents))) {
-    return null;
-  }
-  const contents = await describeItem(root, path);
-  return contents.otherLabel === shownContents.otherLabel
-    ? contents.sheetPaths
-    : confirmSheetPaths(root, path, contents);
-}
-
 function confirmUnreadSheets(root, unreadPaths) {
   const outcome = getEnv(root).libraryFiles.hasTrash
     ? 'Only the trash will have:'
@@ -88,26 +76,38 @@ function confirmUnreadSheets(root, unreadPaths) {
   });
 }
 
-export async function confirmAndDelete(root, path) {
-  const {organizer, catalog, tabs} = root;
-  const {libraryFiles, toasts} = getEnv(root);
-  const name = organizer.getItemName(path);
-  const sheetPaths = await confirmSheetPaths(
-    root,
-    path,
-    await describeItem(root, path),
-  );
-  if (sheetPaths === null) {
-    return;
+// Resolves to the readable sheets at `path`, or to null for a cancellation. Files can
+// change while a question is open, so each answer is followed by a new reading.
+// `confirmed` is the loss that the writer has accepted so far.
+async function readConfirmedSheets(root, path, confirmed = {unreadPaths: []}) {
+  const readAgain = additions =>
+    readConfirmedSheets(root, path, {...confirmed, ...additions});
+  const contents = await describeItem(root, path);
+  if (contents.otherLabel !== confirmed.otherLabel) {
+    return (await confirmContents(root, path, contents))
+      ? readAgain({otherLabel: contents.otherLabel})
+      : null;
   }
-  const {sheets, unreadPaths} = await organizer.runCancellableTask(
+  const {sheets, unreadPaths} = await root.organizer.runCancellableTask(
     'Keeping copies',
-    task => readSheetFiles(libraryFiles, sheetPaths, task),
+    task =>
+      readSheetFiles(getEnv(root).libraryFiles, contents.sheetPaths, task),
   );
   if (
-    unreadPaths.length > 0 &&
-    !(await confirmUnreadSheets(root, unreadPaths))
+    unreadPaths.some(unreadPath => !confirmed.unreadPaths.includes(unreadPath))
   ) {
+    return (await confirmUnreadSheets(root, unreadPaths))
+      ? readAgain({unreadPaths})
+      : null;
+  }
+  return sheets;
+}
+
+export async function confirmAndDelete(root, path) {
+  const {organizer, catalog, tabs} = root;
+  const name = organizer.getItemName(path);
+  const sheets = await readConfirmedSheets(root, path);
+  if (sheets === null) {
     return;
   }
   const keepSheets = root.deletedSheets.storeAppDeletions;
@@ -121,5 +121,5 @@ export async function confirmAndDelete(root, path) {
     ...tabs.listTabsWithin(path).map(tab => tabs.closeTab(tab)),
     catalog.recordRemoval(path),
   ]);
-  toasts.showToast(`Deleted “${name}”`);
+  getEnv(root).toasts.showToast(`Deleted “${name}”`);
 }

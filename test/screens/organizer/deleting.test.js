@@ -190,6 +190,18 @@ describe('deleting a group', () => {
     expect(readLibrary(app)).toEqual({});
   });
 
+  it('keeps a change that arrives while it asks about an unreadable sheet', async () => {
+    const app = await askToDeleteGroup({
+      files: {'a/One.md': 'old', 'a/Two.md': Uint8Array.of(0xef, 0x76)},
+    });
+    await app.answerDialog('Delete');
+    app.libraryFiles.setFile('a/One.md', 'new');
+
+    await app.answerDialog('Delete Anyway');
+
+    expect(await listDeletedTexts(app)).toEqual(['new']);
+  });
+
   it('asks again when another file arrives while the dialog is open', async () => {
     const app = await askToDeleteGroup({files: {'a/One.md': ''}});
     app.libraryFiles.setFile('a/scan.pdf', 'pdf');
