@@ -1,6 +1,7 @@
+import {getParseInput} from './parse_input';
 import {matchFrom, pushBlockToken} from './scanning';
 
-// Bounds the search for the closing fence, which runs on every keystroke.
+// Bounds the search for the closing fence, which can run on every keystroke.
 const MAX_FRONT_MATTER_LENGTH = 100000;
 const FENCE = '---';
 const OPENING_FENCE_PATTERN = /^---[ \t]*\n/;
@@ -38,20 +39,20 @@ export function installFrontMatter(markdownIt) {
   markdownIt.block.ruler.before('table', 'front_matter', tokenizeFrontMatter);
 }
 
-// Lezer gives a block parser one line of lookahead and a parse wrapper the whole
-// input. These two variables carry data between them.
-let activeRange = null;
-const parsersByDocumentType = new WeakMap();
+// findFrontMatter for a Lezer Input.
+export function readFrontMatter(input) {
+  const readStart = length => input.read(0, Math.min(length, input.length));
+  return readStart(FENCE.length) === FENCE
+    ? findFrontMatter(readStart(MAX_FRONT_MATTER_LENGTH))
+    : null;
+}
 
 function parseFrontMatterNode(context) {
-  if (context.lineStart !== 0) {
+  const range = context.lineStart === 0 && readFrontMatter(getParseInput());
+  if (!range) {
     return false;
   }
-  parsersByDocumentType.set(context.parentType(0), context.parser);
-  if (!activeRange) {
-    return false;
-  }
-  const {contentTo, to} = activeRange;
+  const {contentTo, to} = range;
   let hasNextLine = true;
   while (hasNextLine && context.lineStart < to) {
     hasNextLine = context.nextLine();
@@ -65,46 +66,9 @@ function parseFrontMatterNode(context) {
   return true;
 }
 
-// True if Lezer could reuse, at offset 0, a `---` that it parsed as a rule.
-function isStaleFragment(fragment) {
-  return (
-    fragment?.from === 0 &&
-    (fragment.offset !== 0 ||
-      fragment.tree.topNode.firstChild?.name !== 'FrontMatter')
-  );
-}
-
-function wrapParse(parse, input, fragments, ranges) {
-  const leadingLength = Math.min(ranges[0].to, MAX_FRONT_MATTER_LENGTH);
-  const range =
-    ranges[0].from === 0 &&
-    input.read(0, Math.min(leadingLength, FENCE.length)) === FENCE &&
-    findFrontMatter(input.read(0, leadingLength));
-  if (range && isStaleFragment(fragments[0])) {
-    const parser = parsersByDocumentType.get(fragments[0].tree.type);
-    if (parser) {
-      return parser.startParse(input, fragments.slice(1), ranges);
-    }
-  }
-  return {
-    advance() {
-      activeRange = range;
-      return parse.advance();
-    },
-    stopAt: position => parse.stopAt(position),
-    get parsedPos() {
-      return parse.parsedPos;
-    },
-    get stoppedAt() {
-      return parse.stoppedAt;
-    },
-  };
-}
-
 export const FRONT_MATTER_EXTENSION = {
   defineNodes: [{name: 'FrontMatter', block: true}, 'FrontMatterMark'],
   parseBlock: [
     {name: 'FrontMatter', parse: parseFrontMatterNode, before: 'IndentedCode'},
   ],
-  wrap: wrapParse,
 };

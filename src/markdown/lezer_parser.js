@@ -8,6 +8,7 @@ import {HTML_COMMENT_EXTENSION} from './html_comments';
 import {IMAGE_LINE_EXTENSION} from './image_lines';
 import {LINK_TEXT_EXTENSION} from './link_text';
 import {NESTING_LIMIT_EXTENSION} from './nesting';
+import {PARSE_INPUT_EXTENSION} from './parse_input';
 import {PERCENT_COMMENT_EXTENSION} from './percent_comments';
 import {PLAIN_WORDS_EXTENSION} from './plain_words';
 import {TABLE_EXTENSION} from './table_blocks';
@@ -15,6 +16,7 @@ import {TAG_EXTENSION} from './tags';
 import {WIKI_LINK_EXTENSION} from './wiki_links';
 
 export const DIALECT_EXTENSIONS = [
+  PARSE_INPUT_EXTENSION,
   TABLE_EXTENSION,
   TaskList,
   Strikethrough,

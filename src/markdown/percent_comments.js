@@ -1,4 +1,5 @@
 import {parseNestedDocument} from './nested_document';
+import {getParseInput} from './parse_input';
 import {
   blockLineStartsWith,
   getBlockLine,
@@ -6,37 +7,40 @@ import {
   pushParagraphTokens,
 } from './scanning';
 
-const MARK = '%%';
-// Has the length of MARK, and is no markup.
+export const COMMENT_MARK = '%%';
+// Has the length of COMMENT_MARK, and is no markup.
 const MASKED_MARK = ',,';
 const PERCENT_SIGN = 37;
+const SEARCH_CHUNK_LENGTH = 4096;
 // Bounds a scan of the paragraph that repeats for each of its `%%` lines.
 const MAX_INTERRUPTED_PARAGRAPH_LENGTH = 10000;
 
 // The index after the first `%%` at or after `index`, or -1.
 function findMarkEnd(text, index) {
-  const markIndex = text.indexOf(MARK, index);
-  return markIndex < 0 ? -1 : markIndex + MARK.length;
+  const markIndex = text.indexOf(COMMENT_MARK, index);
+  return markIndex < 0 ? -1 : markIndex + COMMENT_MARK.length;
 }
 
 // The index after the inline comment that starts at `index`, or -1.
 function findInlineCommentEnd(text, index) {
-  return text.startsWith(MARK, index)
-    ? findMarkEnd(text, index + MARK.length)
+  return text.startsWith(COMMENT_MARK, index)
+    ? findMarkEnd(text, index + COMMENT_MARK.length)
     : -1;
 }
 
 // The block runs to the next `%%` in its container. If there is none, the opening
 // mark is text.
 function opensCommentBlock(lineText) {
-  return lineText.startsWith(MARK) && findInlineCommentEnd(lineText, 0) < 0;
+  return (
+    lineText.startsWith(COMMENT_MARK) && findInlineCommentEnd(lineText, 0) < 0
+  );
 }
 
 // A line that closes a comment of the paragraph before it opens no block.
 function canInterruptParagraph(paragraphText) {
   return (
     paragraphText.length <= MAX_INTERRUPTED_PARAGRAPH_LENGTH &&
-    paragraphText.split(MARK).length % 2 === 1
+    paragraphText.split(COMMENT_MARK).length % 2 === 1
   );
 }
 
@@ -64,7 +68,7 @@ function findClosingLine(state, startLine, endLine) {
     (state.isEmpty(lineIndex) || state.sCount[lineIndex] >= state.blkIndent);
     lineIndex++
   ) {
-    if (getBlockLine(state, lineIndex).includes(MARK)) {
+    if (getBlockLine(state, lineIndex).includes(COMMENT_MARK)) {
       return lineIndex;
     }
   }
@@ -73,7 +77,7 @@ function findClosingLine(state, startLine, endLine) {
 
 function tokenizeCommentBlock(state, startLine, endLine, isSilent) {
   if (
-    !blockLineStartsWith(state, startLine, MARK) ||
+    !blockLineStartsWith(state, startLine, COMMENT_MARK) ||
     !opensCommentBlock(getBlockLine(state, startLine))
   ) {
     return false;
@@ -126,12 +130,31 @@ function isCommentBlockStart(line) {
   );
 }
 
+function hasMarkAfter(input, offset) {
+  for (let from = offset; from < input.length; from += SEARCH_CHUNK_LENGTH) {
+    const to = Math.min(from + SEARCH_CHUNK_LENGTH + 1, input.length);
+    if (input.read(from, to).includes(COMMENT_MARK)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+// Only at the top level does any later mark close the comment.
+function isUnclosedAtTopLevel(context, line) {
+  return (
+    context.depth === 1 &&
+    !hasMarkAfter(getParseInput(), context.lineStart + line.text.length)
+  );
+}
+
 function parseCommentBlockNode(context, line) {
-  if (!isCommentBlockStart(line)) {
+  if (!isCommentBlockStart(line) || isUnclosedAtTopLevel(context, line)) {
     return false;
   }
   const from = context.lineStart + line.pos;
-  const firstLineText = MASKED_MARK + line.text.slice(line.pos + MARK.length);
+  const firstLineText =
+    MASKED_MARK + line.text.slice(line.pos + COMMENT_MARK.length);
   const lines = [{text: firstLineText, prefixLength: 0}];
   const markers = [];
   let endIndex = -1;

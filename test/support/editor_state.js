@@ -1,5 +1,5 @@
 import {EditorState} from '@codemirror/state';
-import {markdownSupport} from '../../src/editor/page/language';
+import {syntaxField} from '../../src/editor/page/language/syntax_state';
 import {formatMarkedText, parseMarkedText} from './marked_text';
 
 export function createMarkedState(markedText, extensions = []) {
@@ -7,7 +7,7 @@ export function createMarkedState(markedText, extensions = []) {
   return EditorState.create({
     doc: text,
     selection: {anchor: cursorOffset, head: selectionEnd},
-    extensions: [markdownSupport, extensions],
+    extensions: [syntaxField, extensions],
   });
 }
 

@@ -1,4 +1,5 @@
 import {history} from '@codemirror/commands';
+import {createDeferredSyntax, syntaxField} from './language/syntax_state';
 import {createPaneState} from './pane_state';
 
 const DEFAULT_VIEW_OPTIONS = {
@@ -36,20 +37,25 @@ export function createDocumentStore(host) {
       const viewOptions = mergeViewOptions(DEFAULT_VIEW_OPTIONS, savedState);
       const anchor = clampOffset(savedState.cursorOffset, text.length);
       const head = clampOffset(savedState.selectionEnd ?? anchor, text.length);
+      const readingOffset = clampOffset(savedState.scrollAnchor, text.length);
+      const foldedHeadingOffsets = (
+        savedState.foldedHeadingOffsets ?? []
+      ).filter(offset => offset >= 0 && offset <= text.length);
       const record = {
         documentId,
         revision,
         viewOptions,
-        readingPosition: {
-          offset: clampOffset(savedState.scrollAnchor, text.length),
-        },
+        readingPosition: {offset: readingOffset},
         state: createPaneState({
           context: {documentId, host, getRevision: () => record.revision},
           text,
+          // Only a parsed section shows where its fold ends.
+          syntax:
+            foldedHeadingOffsets.length > 0
+              ? syntaxField
+              : createDeferredSyntax(readingOffset),
           selection: {anchor, head},
-          foldedHeadingOffsets: (savedState.foldedHeadingOffsets ?? []).filter(
-            offset => offset >= 0 && offset <= text.length,
-          ),
+          foldedHeadingOffsets,
           isReadOnly,
           viewOptions,
           extensions: [extensions, history()],

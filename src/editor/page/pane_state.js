@@ -3,7 +3,7 @@ import {EditorView} from '@codemirror/view';
 import {documentContext} from './context';
 import {editingExtensions, readOnlyExtensions} from './input';
 import {lineEdgeCursorFilter} from './input/markup_edges';
-import {markdownSupport} from './language';
+import {backgroundParsing} from './language/background_parsing';
 import {
   createFoldEffects,
   formattedExtensions,
@@ -43,10 +43,12 @@ export function createViewOptionsEffect(viewOptions) {
   return viewCompartment.reconfigure(getViewExtensions(viewOptions));
 }
 
-// Creates the state of one pane. `context` is the value of documentContext.
+// Creates the state of one pane. `context` is the value of documentContext, and
+// `syntax` an extension that provides syntaxField.
 export function createPaneState({
   context,
   text,
+  syntax,
   selection,
   foldedHeadingOffsets,
   isReadOnly,
@@ -60,7 +62,8 @@ export function createPaneState({
       documentContext.of(context),
       extensions,
       isReadOnly ? readOnlyExtensions : editingExtensions,
-      markdownSupport,
+      syntax,
+      backgroundParsing,
       sharedExtensions,
       viewCompartment.of(getViewExtensions(viewOptions)),
       searchExtensions,

@@ -30,6 +30,16 @@ it('opens at the saved scroll anchor', async () => {
   await expectTopParagraph(await openAtMiddle(), 200);
 });
 
+it('keeps the first line whole when its fonts load after opening', async () => {
+  const editor = await openEditor('‸Plain');
+  await editor.openDocument({text: TEXT, scrollAnchor: MIDDLE_OFFSET});
+  const line = editor.page.locator('.cm-line', {hasText: 'P200 '});
+
+  await waitUntil(async () =>
+    expect((await line.boundingBox()).y).toBeCloseTo(0, -1),
+  );
+});
+
 it('reports the offset at the top after scrolling', async () => {
   const editor = await openEditor(`‸${TEXT}`);
 

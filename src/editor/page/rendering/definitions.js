@@ -1,8 +1,11 @@
-import {syntaxTree} from '@codemirror/language';
 import {RangeSet, RangeValue, StateField} from '@codemirror/state';
 import {normalizeReference} from 'markdown-it/lib/common/utils.mjs';
 import {parseDestination} from '../../../markdown/urls';
-import {getReparsedRange} from '../language/reparsed_range';
+import {
+  getParsedRanges,
+  getReparsedRange,
+  getSyntaxTree,
+} from '../language/syntax_state';
 import {iterateBlocks} from './syntax';
 
 class IndexEntry extends RangeValue {
@@ -37,7 +40,7 @@ function collectEntries(state, range) {
   // Searching the text leaves paragraphs without a reference unparsed.
   const text = state.sliceDoc(range.from, range.to);
   for (const {index} of text.matchAll(/\[\^/g)) {
-    const {parent} = syntaxTree(state).resolve(range.from + index, 1);
+    const {parent} = getSyntaxTree(state).resolve(range.from + index, 1);
     if (parent?.name === 'FootnoteReference') {
       addEntry(parent, 'reference', getChildText(parent, 'FootnoteLabel'));
     }
@@ -83,19 +86,21 @@ function serializeEntries(entries) {
 // affect the rendering of text elsewhere in the document.
 export const definitionIndex = StateField.define({
   create(state) {
-    const range = {from: 0, to: state.doc.length};
-    const entrySet = RangeSet.of(collectEntries(state, range));
+    const entrySet = RangeSet.of(
+      getParsedRanges(state).flatMap(range => collectEntries(state, range)),
+    );
     return {entrySet, definitions: createDefinitions(entrySet)};
   },
 
   update(value, transaction) {
-    if (!transaction.docChanged) {
+    const range = getReparsedRange(transaction);
+    if (!range) {
       return value;
     }
-    const {from, to} = getReparsedRange(transaction);
+    const {from, to} = range;
     const oldTo = to + transaction.changes.length - transaction.newDoc.length;
     const oldEntries = listEntries(value.entrySet, from, oldTo);
-    const newEntries = collectEntries(transaction.state, {from, to});
+    const newEntries = collectEntries(transaction.state, range);
     const entrySet = value.entrySet.map(transaction.changes).update({
       filterFrom: from,
       filterTo: to,

@@ -1,5 +1,5 @@
-import {syntaxTree} from '@codemirror/language';
 import {EditorView} from '@codemirror/view';
+import {getSyntaxTree} from '../language/syntax_state';
 import {codeBlockRenderers} from './constructs/code_blocks';
 import {renderLineLayout} from './constructs/containers';
 import {headingRenderers} from './constructs/headings';
@@ -34,7 +34,7 @@ function renderLines({state}, range) {
 // Returns the whole lines of the top-level blocks that `range` touches.
 function expandToBlocks(state, {from, to}) {
   const {doc} = state;
-  const {topNode} = syntaxTree(state);
+  const {topNode} = getSyntaxTree(state);
   const firstBlock = topNode.childAfter(doc.lineAt(from).from - 1);
   const lastBlock = topNode.childBefore(doc.lineAt(to).to + 1);
   return {

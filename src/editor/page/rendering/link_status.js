@@ -1,7 +1,7 @@
 import {logException, ViewPlugin} from '@codemirror/view';
 import {isSheetLink} from '../../../markdown/link_resolution';
 import {documentContext} from '../context';
-import {refreshDecorations} from './viewport_plugin';
+import {refreshViewport} from './viewport_plugin';
 
 // Maps a documentContext to the status of each link, keyed by the link's JSON.
 const statusesByDocument = new WeakMap();
@@ -40,7 +40,7 @@ function refreshLinks(view) {
       isLinkUnresolved(view.state, link),
     );
   }
-  view.dispatch({effects: refreshDecorations.of(null)});
+  refreshViewport(view);
 }
 
 async function resolveQueuedLinks(view) {

@@ -1,3 +1,5 @@
+import {findInsertedCharacter} from '../language/edit_parser';
+
 const CONTEXT_LENGTH = 40;
 // A word of letters and sentence punctuation, after a space that follows text.
 const PLAIN_WORD_START_PATTERN = /[\p{L}.,;?] [\p{L}'’]*$/u;
@@ -30,9 +32,7 @@ export function isPlainTyping(update, decorations) {
     empty &&
     transactions.length === 1 &&
     transactions[0].isUserEvent('input.type') &&
-    state.doc.length === startState.doc.length + 1 &&
-    !changes.touchesRange(0, from - 1) &&
-    !changes.touchesRange(from + 1, changes.length);
+    findInsertedCharacter(changes) === from;
   if (!isOneKey) {
     return false;
   }

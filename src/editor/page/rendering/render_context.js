@@ -1,5 +1,5 @@
-import {syntaxTree} from '@codemirror/language';
 import {Decoration} from '@codemirror/view';
+import {getSyntaxTree} from '../language/syntax_state';
 import {areRangesTouching} from './reveal';
 
 const HIDDEN = Decoration.replace({});
@@ -24,7 +24,7 @@ export class RenderContext {
   constructor({state, range, revealedRange = null, cell = null}) {
     this.state = state;
     this.doc = cell?.doc ?? state.doc;
-    this.tree = cell?.tree ?? syntaxTree(state);
+    this.tree = cell?.tree ?? getSyntaxTree(state);
     this.range = range;
     this.revealedRange = revealedRange;
     this.isInTable = cell !== null;

@@ -1,11 +1,12 @@
 import {StateEffect, StateField} from '@codemirror/state';
 import {ViewPlugin} from '@codemirror/view';
+import {reportNativeSelection} from '../view/native_selection';
 
 const setInputState = StateEffect.define();
 
-// A tap ends before `selectionchange` reports its cursor.
-// Revealing the markup at the old cursor meanwhile would put the cursor back there.
-const SELECTION_REPORT_DELAY = 50;
+// A tap gives the focus, and can end, before it moves the cursor. Redrawing for the
+// old cursor meanwhile would replace the text under the finger.
+const TAP_SETTLE_DELAY = 50;
 
 // Selection handles send the page no pointer events. Their drag shows as a
 // series of selections that keep one end.
@@ -61,8 +62,11 @@ const inputStatePlugin = ViewPlugin.define(view => {
     queueMicrotask(dispatchInputState);
   }
 
-  function scheduleAfterSelection() {
-    setTimeout(dispatchInputState, SELECTION_REPORT_DELAY);
+  function scheduleAfterTap() {
+    setTimeout(() => {
+      reportNativeSelection();
+      dispatchInputState();
+    }, TAP_SETTLE_DELAY);
   }
 
   function handleMouseEvent(event) {
@@ -72,12 +76,12 @@ const inputStatePlugin = ViewPlugin.define(view => {
     if (isMouseDown) {
       scheduleInputState();
     } else if (wasMouseDown) {
-      scheduleAfterSelection();
+      scheduleAfterTap();
     }
   }
 
   const listeners = [
-    [view.contentDOM, 'focus', scheduleInputState],
+    [view.contentDOM, 'focus', scheduleAfterTap],
     [view.contentDOM, 'blur', scheduleInputState],
     [view.contentDOM, 'mousedown', handleMouseEvent],
     [view.contentDOM, 'keydown', handleMouseEvent],

@@ -1,4 +1,4 @@
-import {syntaxTree} from '@codemirror/language';
+import {getSyntaxTree} from '../language/syntax_state';
 
 const CONTAINER_NAMES = new Set([
   'Document',
@@ -15,7 +15,7 @@ function isContainer(node) {
 
 // Visits the blocks in `range` without triggering any inline parsing.
 export function iterateBlocks(state, {from, to}, visitBlock) {
-  syntaxTree(state).iterate({
+  getSyntaxTree(state).iterate({
     from,
     to,
     enter(cursor) {
@@ -28,7 +28,7 @@ export function iterateBlocks(state, {from, to}, visitBlock) {
 // Returns the blocks that enclose the end of `line`, outermost first.
 export function getLineBlocks(state, line) {
   const blocks = [];
-  let node = syntaxTree(state).topNode;
+  let node = getSyntaxTree(state).topNode;
   while (isContainer(node)) {
     node = node.childBefore(line.to);
     if (!node || node.to < line.from) {

@@ -1,14 +1,20 @@
 import {StateEffect} from '@codemirror/state';
 import {Decoration, ViewPlugin} from '@codemirror/view';
-import {getReparsedRange} from '../language/reparsed_range';
+import {getReparsedRange} from '../language/syntax_state';
+import {reportNativeSelection} from '../view/native_selection';
 import {foldField} from './folding/fold_state';
 import {isPlainTyping} from './plain_typing';
 
-// Rebuilds the viewport's decorations after a change outside the state.
-export const refreshDecorations = StateEffect.define();
+const refreshDecorations = StateEffect.define();
 
 // CodeMirror reads the last text of a composition after `compositionend`.
 const COMPOSITION_END_DELAY = 60;
+
+// Rebuilds the viewport's decorations after a change outside the state.
+export function refreshViewport(view) {
+  reportNativeSelection();
+  view.dispatch({effects: refreshDecorations.of(null)});
+}
 
 // `visibleRanges` omits folds, tables and the undrawn parts of long lines, and
 // may cut a line. Ranges that share a line are joined, so that no line is
@@ -49,6 +55,7 @@ function areRangeListsEqual(firstRanges, secondRanges) {
 
 function needsRefresh({startState, state, transactions}) {
   return (
+    transactions.length > 1 ||
     startState.field(foldField).length !== state.field(foldField).length ||
     transactions.some(({effects}) =>
       effects.some(effect => effect.is(refreshDecorations)),
@@ -68,8 +75,9 @@ class ViewportDecorations {
       this.decorations = this.decorations.map(update.changes);
       this.ranges = this.ranges.map(range => mapRange(range, update.changes));
     }
+    const reparsedRange = getReparsedRange(update);
     // Replacing the DOM around composed text would end the composition.
-    if (update.docChanged && this.view.composing) {
+    if (reparsedRange && this.view.composing) {
       this.isStale = true;
       return;
     }
@@ -88,8 +96,8 @@ class ViewportDecorations {
       return;
     }
     const invalidRanges = this.renderer.getInvalidRanges?.(update) ?? [];
-    if (update.docChanged) {
-      invalidRanges.push(getReparsedRange(update));
+    if (reparsedRange) {
+      invalidRanges.push(reparsedRange);
     }
     if (invalidRanges.length > 0) {
       this.renderRange({
@@ -128,7 +136,7 @@ class ViewportDecorations {
     clearTimeout(this.refreshTimer);
     this.refreshTimer = setTimeout(() => {
       if (this.isStale && !this.view.composing) {
-        this.view.dispatch({effects: refreshDecorations.of(null)});
+        refreshViewport(this.view);
       }
     }, COMPOSITION_END_DELAY);
   }

@@ -1,4 +1,4 @@
-import {syntaxTree} from '@codemirror/language';
+import {getSyntaxTree} from '../language/syntax_state';
 
 const VERBATIM_BLOCK_NAMES = [
   'CodeBlock',
@@ -12,7 +12,7 @@ const VERBATIM_BLOCK_NAMES = [
 // The syntax nodes that contain or touch all of from..to, outermost first.
 export function getEnclosingNodes(state, from, to = from) {
   const nodes = [];
-  syntaxTree(state).iterate({
+  getSyntaxTree(state).iterate({
     from,
     to: from,
     enter(node) {
@@ -36,7 +36,7 @@ export function findEnclosingNode(state, names, from, to = from) {
 // The nodes named `name` that overlap from..to.
 export function findOverlappingNodes(state, name, from, to) {
   const nodes = [];
-  syntaxTree(state).iterate({
+  getSyntaxTree(state).iterate({
     from,
     to,
     enter(node) {

@@ -1,5 +1,6 @@
 import {EditorView} from '@codemirror/view';
 import {documentContext} from '../context';
+import {copySyntax} from '../language/syntax_state';
 import {createPaneState} from '../pane_state';
 import {getFoldedHeadingOffsets, isMirroredEffect} from '../rendering';
 import {mirrorTransaction, synchronizeScroll} from './dual_panes';
@@ -92,6 +93,7 @@ export function createPanes({parent, onScroll}) {
         createPaneState({
           context: state.facet(documentContext),
           text: state.doc,
+          syntax: copySyntax(state),
           selection: state.selection,
           foldedHeadingOffsets: getFoldedHeadingOffsets(state),
           isReadOnly: state.readOnly,

@@ -100,6 +100,11 @@ export function createWorkspace({
     }
   }
 
+  // A font face loads at its first use, and then wraps the text differently.
+  document.fonts.addEventListener('loadingdone', () =>
+    panes.getViews().forEach(view => view.requestMeasure()),
+  );
+
   // A rotation changes the width; the keyboard changes only the height.
   window.addEventListener('resize', () => {
     const hasWidthChanged = window.innerWidth !== viewportWidth;

@@ -1,3 +1,4 @@
+import {expectMarkedText} from '../../../support/editor_suite';
 import {
   expectDocumentText,
   expectShownText,
@@ -33,6 +34,18 @@ it('moves the revealed markers with the cursor', async () => {
   await editor.selectRange(8);
 
   await expectShownText(editor, 'a\n\n*b*');
+});
+
+it('keeps a selection that the browser has not reported when it redraws', async () => {
+  const editor = await openAtCursor('‸one [[two]]');
+
+  await editor.page.evaluate(() => {
+    getSelection().modify('extend', 'forward', 'word');
+    const data = JSON.stringify({type: 'invalidateLinks'});
+    window.dispatchEvent(new MessageEvent('message', {data}));
+  });
+
+  await expectMarkedText(editor, '«one» [[two]]');
 });
 
 it('reveals nothing until a mouse drag ends', async () => {

@@ -1,5 +1,5 @@
-import {syntaxTree} from '@codemirror/language';
 import {Decoration, EditorView} from '@codemirror/view';
+import {getSyntaxTree} from '../../language/syntax_state';
 import {createElement, PropsWidget, TextWidget} from '../dom';
 import {getHeadingLevel} from '../syntax';
 import {tapTarget} from '../taps';
@@ -37,7 +37,7 @@ class ChevronWidget extends PropsWidget {
 // Adds a chevron to each top-level heading that has a section to fold.
 export function renderChevrons(context) {
   const {state, range} = context;
-  let block = syntaxTree(state).topNode.childAfter(range.from);
+  let block = getSyntaxTree(state).topNode.childAfter(range.from);
   for (; block && block.from <= range.to; block = block.nextSibling) {
     if (getHeadingLevel(block) > 0 && hasSectionContent(block)) {
       const {from} = state.doc.lineAt(block.from);

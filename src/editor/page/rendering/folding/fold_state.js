@@ -1,6 +1,5 @@
-import {syntaxTree} from '@codemirror/language';
 import {StateEffect, StateField} from '@codemirror/state';
-import {getReparsedRange} from '../../language/reparsed_range';
+import {getReparsedRange, getSyntaxTree} from '../../language/syntax_state';
 import {areRangesTouching, hasEndInside} from '../reveal';
 import {getHeadingLevel} from '../syntax';
 
@@ -27,7 +26,7 @@ function createFold(state, offset) {
   const line = state.doc.lineAt(
     Math.max(0, Math.min(offset, state.doc.length)),
   );
-  const heading = syntaxTree(state).topNode.childAfter(line.from);
+  const heading = getSyntaxTree(state).topNode.childAfter(line.from);
   const level = heading ? getHeadingLevel(heading) : 0;
   if (level === 0 || heading.from > line.to || !hasSectionContent(heading)) {
     return null;
@@ -43,7 +42,7 @@ function createFold(state, offset) {
   };
 }
 
-function updateEditedFold(fold, transaction) {
+function updateFold(fold, transaction) {
   const {changes, state} = transaction;
   if (changes.touchesRange(fold.headingOffset + 1, fold.from) === 'cover') {
     return null;
@@ -54,7 +53,7 @@ function updateEditedFold(fold, transaction) {
     to: changes.mapPos(fold.to),
   };
   // The section also depends on the block after it, which ends it.
-  const nextBlock = syntaxTree(state).topNode.childAfter(mappedFold.to);
+  const nextBlock = getSyntaxTree(state).topNode.childAfter(mappedFold.to);
   const extent = {
     from: mappedFold.headingOffset,
     to: nextBlock?.to ?? state.doc.length,
@@ -76,10 +75,8 @@ export const foldField = StateField.define({
 
   update(value, transaction) {
     let folds = value;
-    if (folds.length > 0 && transaction.docChanged) {
-      folds = folds
-        .map(fold => updateEditedFold(fold, transaction))
-        .filter(Boolean);
+    if (folds.length > 0 && getReparsedRange(transaction)) {
+      folds = folds.map(fold => updateFold(fold, transaction)).filter(Boolean);
     }
     if (folds.length > 0 && (transaction.docChanged || transaction.selection)) {
       const {main} = transaction.newSelection;

@@ -1,6 +1,6 @@
 import {RangeSet, Text} from '@codemirror/state';
 import {Decoration} from '@codemirror/view';
-import {inlineParser} from '../../language';
+import {inlineParser} from '../../language/parsers';
 import {inlineRenderers} from '../constructs/inline';
 import {createElement} from '../dom';
 import {RenderContext} from '../render_context';

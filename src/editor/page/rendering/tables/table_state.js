@@ -1,7 +1,7 @@
 import {StateField} from '@codemirror/state';
 import {Decoration, EditorView} from '@codemirror/view';
 import {parseTable} from '../../../../markdown/tables';
-import {getReparsedRange} from '../../language/reparsed_range';
+import {getReparsedRange} from '../../language/syntax_state';
 import {getDefinitions} from '../definitions';
 import {areRangesTouching, getRevealedRange, hasEndInside} from '../reveal';
 import {getLineBlocks, iterateBlocks} from '../syntax';
@@ -65,11 +65,16 @@ function replaceSegments(segments, state, range) {
   });
 }
 
-function createAllSegments(state) {
-  return replaceSegments(Decoration.none, state, {
-    from: 0,
-    to: state.doc.length,
-  });
+// Cells show reference links and footnote numbers.
+function replaceDefinitions(segments, definitions) {
+  const newSegments = [];
+  for (const cursor = segments.iter(); cursor.value; cursor.next()) {
+    const widget = new TableWidget({...cursor.value.spec.widget, definitions});
+    newSegments.push(
+      Decoration.replace({widget}).range(cursor.from, cursor.to),
+    );
+  }
+  return Decoration.set(newSegments);
 }
 
 // A table shows its source while the selection is inside it, as after a search,
@@ -93,27 +98,26 @@ function findSourceTable(transaction, previousRange) {
 
 const tableField = StateField.define({
   create(state) {
-    const segments = createAllSegments(state);
+    const range = {from: 0, to: state.doc.length};
+    const segments = replaceSegments(Decoration.none, state, range);
     return {segments, sourceRange: null, decorations: segments};
   },
 
   update(value, transaction) {
-    const {startState, state, changes, docChanged} = transaction;
+    const {startState, state, changes} = transaction;
+    const reparsedRange = getReparsedRange(transaction);
     if (
-      !docChanged &&
+      !reparsedRange &&
       getRevealedRange(startState) === getRevealedRange(state)
     ) {
       return value;
     }
     let {segments} = value;
+    if (reparsedRange) {
+      segments = replaceSegments(segments.map(changes), state, reparsedRange);
+    }
     if (getDefinitions(startState) !== getDefinitions(state)) {
-      segments = createAllSegments(state);
-    } else if (docChanged) {
-      segments = replaceSegments(
-        segments.map(changes),
-        state,
-        getReparsedRange(transaction),
-      );
+      segments = replaceDefinitions(segments, getDefinitions(state));
     }
     const sourceRange = findSourceTable(transaction, value.sourceRange);
     const decorations = sourceRange
