@@ -1,6 +1,7 @@
 import './page.css';
 import {createChannel} from '../protocol/channel';
 import {createEditorHandlers} from './handlers';
+import {reportNativeSelection} from './view/native_selection';
 
 const handlers = {};
 const host = createChannel({
@@ -11,7 +12,14 @@ Object.assign(handlers, createEditorHandlers(host, document.body));
 
 // The capture phase at the window also sees the events that Android
 // dispatches on the document, exactly once and whether or not they bubble.
-window.addEventListener('message', event => host.receiveText(event.data), true);
+window.addEventListener(
+  'message',
+  event => {
+    reportNativeSelection();
+    host.receiveText(event.data);
+  },
+  true,
+);
 
 // Links open through the host. A navigation would unload the editor.
 document.addEventListener(

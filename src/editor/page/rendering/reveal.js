@@ -45,6 +45,7 @@ const revealField = StateField.define({
 const inputStatePlugin = ViewPlugin.define(view => {
   let isDestroyed = false;
   let isMouseDown = false;
+  let isPointerFocusing = false;
 
   function dispatchInputState() {
     const previous = !isDestroyed && view.state.field(revealField);
@@ -69,6 +70,19 @@ const inputStatePlugin = ViewPlugin.define(view => {
     }, TAP_SETTLE_DELAY);
   }
 
+  function handlePointerDown() {
+    isPointerFocusing = !view.hasFocus;
+  }
+
+  function handleFocus() {
+    if (isPointerFocusing) {
+      scheduleAfterTap();
+    } else {
+      scheduleInputState();
+    }
+    isPointerFocusing = false;
+  }
+
   function handleMouseEvent(event) {
     const wasMouseDown = isMouseDown;
     isMouseDown =
@@ -81,7 +95,8 @@ const inputStatePlugin = ViewPlugin.define(view => {
   }
 
   const listeners = [
-    [view.contentDOM, 'focus', scheduleAfterTap],
+    [view.contentDOM, 'pointerdown', handlePointerDown],
+    [view.contentDOM, 'focus', handleFocus],
     [view.contentDOM, 'blur', scheduleInputState],
     [view.contentDOM, 'mousedown', handleMouseEvent],
     [view.contentDOM, 'keydown', handleMouseEvent],

@@ -12,7 +12,6 @@ const COMPOSITION_END_DELAY = 60;
 
 // Rebuilds the viewport's decorations after a change outside the state.
 export function refreshViewport(view) {
-  reportNativeSelection();
   view.dispatch({effects: refreshDecorations.of(null)});
 }
 
@@ -136,6 +135,7 @@ class ViewportDecorations {
     clearTimeout(this.refreshTimer);
     this.refreshTimer = setTimeout(() => {
       if (this.isStale && !this.view.composing) {
+        reportNativeSelection();
         refreshViewport(this.view);
       }
     }, COMPOSITION_END_DELAY);
