@@ -53,7 +53,7 @@ function createPageSqlite(sqlite) {
     closeConnection,
     closeConnections: () =>
       Promise.all([...connections.keys()].map(closeConnection)),
-    setDatabaseAside: sqlite.setDatabaseAside,
+    renameDamagedDatabase: sqlite.renameDamagedDatabase,
   };
 }
 

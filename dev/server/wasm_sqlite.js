@@ -34,7 +34,7 @@ function createWasmSqlite(stateDirectory) {
       return createConnection(new Database(filePath));
     },
 
-    async setDatabaseAside(fileName) {
+    async renameDamagedDatabase(fileName) {
       const filePath = joinFileName(stateDirectory, fileName);
       fs.renameSync(filePath, `${filePath}.damaged-${Date.now()}`);
     },

@@ -4,11 +4,11 @@ export function createSqlite(server) {
     'execute',
     'executeBatch',
     'closeConnection',
-    'setDatabaseAside',
+    'renameDamagedDatabase',
   ]);
 
   return {
-    setDatabaseAside: remoteSqlite.setDatabaseAside,
+    renameDamagedDatabase: remoteSqlite.renameDamagedDatabase,
 
     async openConnection(fileName) {
       const connectionId = await remoteSqlite.openConnection(fileName);

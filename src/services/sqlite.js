@@ -47,7 +47,7 @@ function createConnection(fileName, onClose) {
   };
 }
 
-async function setDatabaseAside(fileName) {
+async function renameDamagedDatabase(fileName) {
   const filePath = `${getDatabaseDirectory()}/${fileName}`;
   const damagedPath = `${filePath}.damaged-${Date.now()}`;
   for (const suffix of DATABASE_FILE_SUFFIXES) {
@@ -74,5 +74,5 @@ export function createSqlite() {
     return connectionsByFileName.get(fileName);
   }
 
-  return {openConnection, setDatabaseAside};
+  return {openConnection, renameDamagedDatabase};
 }

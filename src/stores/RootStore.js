@@ -70,8 +70,8 @@ const RootStore = types
   .actions(self => {
     const {sqlite, dialogs, toasts, exportFiles} = getEnv(self);
 
-    function* setDatabaseAside() {
-      yield sqlite.setDatabaseAside(DATABASE_FILE_NAME);
+    function* renameDamagedDatabase() {
+      yield sqlite.renameDamagedDatabase(DATABASE_FILE_NAME);
       self.database = yield openDatabase(sqlite);
       self.showNotice({
         title: 'Deckle had to start a new database',
@@ -87,7 +87,7 @@ const RootStore = types
         if (!isCorruptionError(error)) {
           throw error;
         }
-        yield* setDatabaseAside();
+        yield* renameDamagedDatabase();
       }
     }
 
@@ -117,7 +117,7 @@ const RootStore = types
         const openConnection = self.database;
         self.database = null;
         yield Promise.resolve(openConnection?.close());
-        yield* runStartup(setDatabaseAside());
+        yield* runStartup(renameDamagedDatabase());
       }),
 
       setForeground(isInForeground) {

@@ -4,10 +4,10 @@ import {createConnection} from '../../dev/server/wasm_sqlite';
 // Real SQLite in memory. A database outlives its connections, as a file does.
 export function createMemorySqlite() {
   const databases = new Map();
-  const setAsideFileNames = [];
+  const renamedFileNames = [];
 
   return {
-    setAsideFileNames,
+    renamedFileNames,
 
     async openConnection(fileName) {
       if (!databases.has(fileName)) {
@@ -19,9 +19,9 @@ export function createMemorySqlite() {
       };
     },
 
-    async setDatabaseAside(fileName) {
+    async renameDamagedDatabase(fileName) {
       databases.delete(fileName);
-      setAsideFileNames.push(fileName);
+      renamedFileNames.push(fileName);
     },
 
     releaseDatabases() {

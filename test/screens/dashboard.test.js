@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../support/console_output';
+import {allowWarnings} from '../support/console_output';
+import {injectSqlFailures} from '../support/fault_injection';
 import {advanceTime, performAction, pressButton} from '../support/interactions';
-import {injectSqlFailures} from '../support/organizing';
 import {renderApp} from '../support/render_app';
 
 const CHAPTERS = '# Book\n\n## One\n\ntext\n\n## Two\n\ntext';
@@ -190,7 +190,7 @@ describe('the backlinks', () => {
   });
 
   it('can be looked up again after a failure', async () => {
-    expectWarnings();
+    allowWarnings();
     const failure = {pattern: /SELECT[^;]+backlinks/};
     await openDashboard('', {
       files: {'Plan.md': 'See [[Road]]'},

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {expectWarnings} from '../support/console_output';
+import {allowWarnings} from '../support/console_output';
 import {
   openMenu,
   performAction,
@@ -157,7 +157,7 @@ describe('the preview', () => {
 
   describe('of a missing sheet', () => {
     async function openExportOfMissingSheet() {
-      expectWarnings();
+      allowWarnings();
       const app = await renderApp({files: {'Plan.md': 'Text'}});
       await openMenu('Plan');
       app.libraryFiles.removeItem('Plan.md');
@@ -253,7 +253,7 @@ describe('a slow export', () => {
 
 describe('a failed export', () => {
   async function failWordExport() {
-    expectWarnings();
+    allowWarnings();
     const app = await openExport('Text');
     app.exportFiles.writeFile.mockRejectedValueOnce(
       new Error('No space left on device'),

@@ -1,12 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {expectWarnings} from '../support/console_output';
+import {allowWarnings} from '../support/console_output';
+import {injectSqlFailures} from '../support/fault_injection';
 import {
   enterText,
   performAction,
   pressButton,
   pressControl,
 } from '../support/interactions';
-import {getAlertText, injectSqlFailures, setGoal} from '../support/organizing';
+import {getAlertText, setGoal} from '../support/organizing';
 import {renderApp} from '../support/render_app';
 
 async function openDashboard(prepareServices) {
@@ -128,7 +129,7 @@ it('shows the goal on the card after a relaunch', async () => {
 });
 
 it('keeps the form when the goal cannot be stored', async () => {
-  expectWarnings();
+  allowWarnings();
   await openDashboard(services =>
     injectSqlFailures(services, {pattern: /INTO goals/}),
   );

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Platform, RefreshControl} from 'react-native';
-import {expectWarnings} from '../support/console_output';
+import {allowWarnings} from '../support/console_output';
 import {
   advanceTime,
   enterText,
@@ -273,7 +273,7 @@ describe('a scan', () => {
   });
 
   it('can be tried again after it failed', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderApp({
       files: {'Ideas.md': ''},
       prepareServices: ({libraryFiles}) =>

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../support/console_output';
+import {allowWarnings} from '../support/console_output';
 import {
   advanceTime,
   performAction,
@@ -171,7 +171,7 @@ describe('an external link', () => {
   );
 
   it('reports a URL that no app handles', async () => {
-    expectWarnings();
+    allowWarnings();
     app.systemLinks.openUrl.mockRejectedValue(new Error('No handler'));
 
     await tapLink(createUrlLink('tel:123'));

@@ -1,6 +1,6 @@
-import {expectWarnings} from '../support/console_output';
+import {allowWarnings} from '../support/console_output';
+import {failFileCalls} from '../support/fault_injection';
 import {selectMenuItem, WIDE_TABLET_WINDOW} from '../support/interactions';
-import {failFileCalls} from '../support/organizing';
 import {renderApp} from '../support/render_app';
 
 function getWrittenText({exportFiles}) {
@@ -21,7 +21,7 @@ describe('Share File', () => {
   });
 
   it('includes edits that cannot be saved', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderApp({
       files: {'Plan.md': 'one'},
       windowSize: WIDE_TABLET_WINDOW,

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../support/console_output';
+import {allowWarnings} from '../support/console_output';
+import {injectSqlFailures} from '../support/fault_injection';
 import {pressButton} from '../support/interactions';
-import {injectSqlFailures} from '../support/organizing';
 import {renderApp} from '../support/render_app';
 
 const FILES = {'Plan.md': 'one'};
 
-beforeEach(expectWarnings);
+beforeEach(allowWarnings);
 
 it('opens the library when its database row cannot be updated', async () => {
   const failure = {pattern: null};
@@ -55,12 +55,12 @@ describe('a database that cannot be read', () => {
   it.each([
     ['Try Again', []],
     ['Continue Without Them', ['deckle.sqlite']],
-  ])('opens the library on %s', async (label, expectedSetAsideFileNames) => {
+  ])('opens the library on %s', async (label, expectedRenamedFileNames) => {
     const app = await failLaunch();
 
     await pressButton(label);
 
     expect(screen.getByRole('button', {name: 'Plan'})).toBeOnTheScreen();
-    expect(app.sqlite.setAsideFileNames).toEqual(expectedSetAsideFileNames);
+    expect(app.sqlite.renamedFileNames).toEqual(expectedRenamedFileNames);
   });
 });

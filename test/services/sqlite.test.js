@@ -55,21 +55,21 @@ it('closes only after earlier statements have run', async () => {
   expect(await selectNotes()).toEqual([{body: 'one'}]);
 });
 
-it('opens a new database after one is set aside', async () => {
+it('opens a new database after one is renamed', async () => {
   await connection.close();
-  await sqlite.setDatabaseAside('deckle.db');
+  await sqlite.renameDamagedDatabase('deckle.db');
 
   connection = await sqlite.openConnection('deckle.db');
   await expect(selectNotes()).rejects.toThrow('no such table');
 });
 
-it('sets the write-ahead log aside with its database', async () => {
+it('renames the write-ahead log with its database', async () => {
   const directoryPath =
     Platform.OS === 'ios' ? 'app/Library/Application Support' : 'app/files';
   phone.appFiles.setFile(`${directoryPath}/deckle.db-wal`, 'log');
   await connection.close();
 
-  await sqlite.setDatabaseAside('deckle.db');
+  await sqlite.renameDamagedDatabase('deckle.db');
 
   expect(phone.appFiles.listFilePaths()).toEqual([
     expect.stringMatching(/deckle\.db\.damaged-\d+$/),

@@ -45,7 +45,7 @@ export async function openTestCatalog(files) {
 
   // Blocks the next call of `method` on `path` until `releaseCall` is called. The
   // call resolves to the library's state at the time of the call.
-  function holdNextCall(method, path) {
+  function blockNextCall(method, path) {
     const callMethod = libraryFiles[method];
     return new Promise(resolveBlocked => {
       libraryFiles[method] = async (calledPath, options) => {
@@ -68,7 +68,7 @@ export async function openTestCatalog(files) {
     errors,
     reopenCatalog,
     saveSheet,
-    holdNextCall,
+    blockNextCall,
     waitUntil: when,
     listPaths: () => catalog.sheets.map(sheet => sheet.path).sort(),
     listCalls: method =>

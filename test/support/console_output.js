@@ -2,11 +2,11 @@
 import {format} from 'node:util';
 
 let output = [];
-let areWarningsExpected = false;
+let areWarningsAllowed = false;
 
 export function captureConsoleOutput() {
   output = [];
-  areWarningsExpected = false;
+  areWarningsAllowed = false;
   for (const level of ['warn', 'error']) {
     jest.spyOn(console, level).mockImplementation((...values) => {
       output.push({level, text: format(...values)});
@@ -15,13 +15,13 @@ export function captureConsoleOutput() {
 }
 
 // For a test that injects a failure, which the app reports as a warning.
-export function expectWarnings() {
-  areWarningsExpected = true;
+export function allowWarnings() {
+  areWarningsAllowed = true;
 }
 
 export function assertNoConsoleOutput() {
   const unexpectedOutput = output.filter(
-    ({level}) => level === 'error' || !areWarningsExpected,
+    ({level}) => level === 'error' || !areWarningsAllowed,
   );
   if (unexpectedOutput.length > 0) {
     throw new Error(`Unexpected console output: ${unexpectedOutput[0].text}`);

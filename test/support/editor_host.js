@@ -21,12 +21,12 @@ const DEFAULT_REQUEST_HANDLERS = {
   suggestCompletions: () => [],
 };
 
-const POLL_INTERVAL = 10;
-const POLL_TIMEOUT = 10000;
+const POLL_INTERVAL_MS = 10;
+const POLL_TIMEOUT_MS = 10000;
 
 // Repeats `assertCondition` until it stops throwing, and returns its result.
 export async function waitUntil(assertCondition) {
-  const deadline = Date.now() + POLL_TIMEOUT;
+  const deadline = Date.now() + POLL_TIMEOUT_MS;
   for (;;) {
     try {
       return await assertCondition();
@@ -35,7 +35,7 @@ export async function waitUntil(assertCondition) {
         throw error;
       }
     }
-    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL));
+    await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
   }
 }
 

@@ -53,10 +53,6 @@ export async function renderWithSheet({
   }
   const {libraryFiles} = app;
   const queryDatabase = sql => databaseState.connection.execute(sql, []);
-  const interceptMethods = (methods, handleCall) =>
-    libraryFiles.setInterceptor(({method}) =>
-      methods.includes(method) ? handleCall() : undefined,
-    );
 
   // Nothing that the running app does from now on reaches the database.
   function disconnectDatabase() {
@@ -77,14 +73,6 @@ export async function renderWithSheet({
       await advanceTime(1000);
     },
 
-    delayMethod: (method, duration) =>
-      interceptMethods(
-        [method],
-        () => new Promise(resolve => setTimeout(resolve, duration)),
-      ),
-    failMethods: (...methods) =>
-      interceptMethods(methods, () => Promise.reject(new Error('I/O failure'))),
-    repairFiles: () => libraryFiles.setInterceptor(null),
     setDatabaseFull(isFull) {
       databaseState.isFull = isFull;
     },

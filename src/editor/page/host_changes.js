@@ -1,7 +1,7 @@
 import {isolateHistory} from '@codemirror/commands';
 import {Transaction} from '@codemirror/state';
 
-const COMPOSITION_POLL_INTERVAL = 50;
+const COMPOSITION_POLL_INTERVAL_MS = 50;
 
 function waitForInterval(interval) {
   return new Promise(resolve => setTimeout(resolve, interval));
@@ -22,10 +22,10 @@ export async function applyHostChanges(
   if (!isUndoable && isComposing()) {
     // Further typing ends the wait with a refusal, so the host can keep saving.
     while (isCurrent() && isComposing()) {
-      await waitForInterval(COMPOSITION_POLL_INTERVAL);
+      await waitForInterval(COMPOSITION_POLL_INTERVAL_MS);
     }
     // On Android, CodeMirror reads the committed text a frame later.
-    await waitForInterval(COMPOSITION_POLL_INTERVAL);
+    await waitForInterval(COMPOSITION_POLL_INTERVAL_MS);
   }
   if (!isCurrent() || (isUndoable && record.state.readOnly)) {
     return {isApplied: false};

@@ -1,10 +1,10 @@
 import {getCommandState} from './commands/command_state';
 import {getFoldedHeadingOffsets} from './rendering';
 
-const EDITOR_STATE_INTERVAL = 300;
-const COMMAND_STATE_INTERVAL = 80;
+const EDITOR_STATE_INTERVAL_MS = 300;
+const COMMAND_STATE_INTERVAL_MS = 80;
 // Typing rarely changes the active commands, and a report parses the paragraph.
-const TYPING_INTERVAL = 500;
+const TYPING_INTERVAL_MS = 500;
 
 // Returns {scheduleReport, flushReport} for one message type. A report is
 // sent when `getPayload` returns a payload that differs from the last one.
@@ -45,7 +45,7 @@ export function createStateReporter(host, workspace) {
   const editorStateReporter = createReporter({
     host,
     type: 'editorStateChanged',
-    interval: EDITOR_STATE_INTERVAL,
+    interval: EDITOR_STATE_INTERVAL_MS,
     getPayload() {
       const record = workspace.getShownRecord();
       return record && getEditorState(record);
@@ -54,7 +54,7 @@ export function createStateReporter(host, workspace) {
   const commandStateReporter = createReporter({
     host,
     type: 'commandStateChanged',
-    interval: COMMAND_STATE_INTERVAL,
+    interval: COMMAND_STATE_INTERVAL_MS,
     getPayload() {
       const record = workspace.getShownRecord();
       return record && getCommandState(record.state);
@@ -91,7 +91,7 @@ export function createStateReporter(host, workspace) {
     reportFocus,
 
     scheduleReports({isTyping = false} = {}) {
-      const delay = isTyping ? TYPING_INTERVAL : undefined;
+      const delay = isTyping ? TYPING_INTERVAL_MS : undefined;
       editorStateReporter.scheduleReport(delay);
       commandStateReporter.scheduleReport(delay);
     },

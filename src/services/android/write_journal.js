@@ -10,7 +10,7 @@ const RECOVERIES_BY_KIND = {
 };
 
 // The durable records of one library's unfinished writes. `storage` is separate
-// from the main database, so recovery works when that is damaged or set aside.
+// from the main database, so recovery works when that is damaged or renamed.
 export async function loadWriteJournal({storage, tree, rootUri}) {
   const storageKey = `writeJournal:${rootUri}`;
   // Holds failed and interrupted writes only, never the one in progress.

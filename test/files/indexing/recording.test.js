@@ -69,10 +69,10 @@ describe('recordSheet', () => {
   });
 
   it('supersedes a read that began before it', async () => {
-    const {catalog, saveSheet, holdNextCall} = await openTestCatalog({
+    const {catalog, saveSheet, blockNextCall} = await openTestCatalog({
       'a.md': 'older',
     });
-    const heldRead = holdNextCall('readFile', 'a.md');
+    const heldRead = blockNextCall('readFile', 'a.md');
     const scan = catalog.scanLibrary();
     const {releaseCall} = await heldRead;
 
@@ -105,9 +105,9 @@ describe('recordMove', () => {
   });
 
   it('is not undone by a listing that began before it', async () => {
-    const {catalog, libraryFiles, holdNextCall, listPaths, removedSheets} =
+    const {catalog, libraryFiles, blockNextCall, listPaths, removedSheets} =
       await scanTestCatalog({'Old.md': 'text'});
-    const heldListing = holdNextCall('listDirectory', '');
+    const heldListing = blockNextCall('listDirectory', '');
     const scan = catalog.scanLibrary();
     const {releaseCall} = await heldListing;
 
@@ -144,9 +144,9 @@ describe('recordRemoval', () => {
   });
 
   it('is not undone by a listing that began before it', async () => {
-    const {catalog, libraryFiles, holdNextCall, listPaths} =
+    const {catalog, libraryFiles, blockNextCall, listPaths} =
       await scanTestCatalog({'a.md': 'text'});
-    const heldListing = holdNextCall('listDirectory', '');
+    const heldListing = blockNextCall('listDirectory', '');
     const scan = catalog.scanLibrary();
     const {releaseCall} = await heldListing;
 

@@ -80,10 +80,10 @@ describe('a rescan', () => {
   });
 
   it('keeps a sheet that is absent from only one listing', async () => {
-    const {catalog, libraryFiles, holdNextCall, listPaths} =
+    const {catalog, libraryFiles, blockNextCall, listPaths} =
       await scanTestCatalog({'a.md': 'one'});
     libraryFiles.removeItem('a.md');
-    const heldListing = holdNextCall('listDirectory', '');
+    const heldListing = blockNextCall('listDirectory', '');
     const scan = catalog.scanLibrary();
 
     const {releaseCall} = await heldListing;
@@ -120,11 +120,10 @@ describe('a rescan', () => {
   });
 
   it('completes when a directory is removed between its two listings', async () => {
-    const {catalog, libraryFiles, holdNextCall, errors} = await scanTestCatalog(
-      {'Novel/a.md': ''},
-    );
+    const {catalog, libraryFiles, blockNextCall, errors} =
+      await scanTestCatalog({'Novel/a.md': ''});
     libraryFiles.removeItem('Novel/a.md');
-    const heldListing = holdNextCall('listDirectory', 'Novel');
+    const heldListing = blockNextCall('listDirectory', 'Novel');
     const scan = catalog.scanLibrary();
 
     const {releaseCall} = await heldListing;

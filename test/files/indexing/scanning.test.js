@@ -46,10 +46,10 @@ describe('a first scan', () => {
 
   it('indexes 499 sheets while one never finishes reading', async () => {
     const paths = Array.from({length: 500}, (_, index) => `${index}.md`);
-    const {catalog, holdNextCall, waitUntil} = await openTestCatalog(
+    const {catalog, blockNextCall, waitUntil} = await openTestCatalog(
       Object.fromEntries(paths.map(path => [path, 'text'])),
     );
-    holdNextCall('readFile', '250.md');
+    blockNextCall('readFile', '250.md');
 
     catalog.scanLibrary();
     await waitUntil(() => catalog.indexProgress?.indexedCount === 499);
@@ -61,8 +61,8 @@ describe('a first scan', () => {
   });
 
   it('marks a sheet unreadable when its read times out', async () => {
-    const {catalog, holdNextCall} = await openTestCatalog({'a.md': 'text'});
-    holdNextCall('readFile', 'a.md');
+    const {catalog, blockNextCall} = await openTestCatalog({'a.md': 'text'});
+    blockNextCall('readFile', 'a.md');
     jest.useFakeTimers();
 
     catalog.scanLibrary();
@@ -155,10 +155,10 @@ describe('a first scan', () => {
   });
 
   it('stops when the catalog closes', async () => {
-    const {catalog, holdNextCall, listCalls, errors} = await openTestCatalog({
+    const {catalog, blockNextCall, listCalls, errors} = await openTestCatalog({
       'a.md': '',
     });
-    const heldListing = holdNextCall('listDirectory', '');
+    const heldListing = blockNextCall('listDirectory', '');
     const scan = catalog.scanLibrary();
     const {releaseCall} = await heldListing;
 

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
+import {injectSqlFailures} from '../../support/fault_injection';
 import {
   advanceTime,
   performAction,
@@ -8,7 +9,6 @@ import {
   selectMenuItem,
   TABLET_WINDOW,
 } from '../../support/interactions';
-import {injectSqlFailures} from '../../support/organizing';
 import {renderApp} from '../../support/render_app';
 
 const FILES = {'One.md': 'first text', 'Two.md': 'second text'};
@@ -87,7 +87,7 @@ it("restores a sheet's selection, position, folds and view at launch", async () 
 });
 
 it('opens a sheet whose stored editor state cannot be read', async () => {
-  expectWarnings();
+  allowWarnings();
   const app = await renderApp({
     files: FILES,
     prepareServices: services =>

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
+import {delayFileCalls, failFileCalls} from '../../support/fault_injection';
 import {
   advanceTime,
   enterText,
@@ -9,8 +10,6 @@ import {
 } from '../../support/interactions';
 import {listSheetNames} from '../../support/library_pane';
 import {
-  delayFileCalls,
-  failFileCalls,
   getAlertText,
   getLastToast,
   readLibrary,
@@ -104,7 +103,7 @@ describe('New sheet', () => {
   });
 
   it('keeps the typed name when the file cannot be created', async () => {
-    expectWarnings();
+    allowWarnings();
     failFileCalls(await renderApp(), 'createFile');
 
     await createItem('New sheet', 'Plan');
@@ -160,7 +159,7 @@ describe('Duplicate', () => {
   });
 
   it('reports a failure', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderApp({files: {'Plan.md': ''}});
     failFileCalls(app, 'createFile');
 

@@ -1,18 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {DATABASE_FILE_NAME} from '../../../src/database/open_database';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
+import {
+  delayFileCalls,
+  failFileCalls,
+  injectSqlFailures,
+} from '../../support/fault_injection';
 import {
   advanceTime,
   pressButton,
   selectMenuItem,
 } from '../../support/interactions';
-import {
-  delayFileCalls,
-  failFileCalls,
-  getLastToast,
-  injectSqlFailures,
-  readLibrary,
-} from '../../support/organizing';
+import {getLastToast, readLibrary} from '../../support/organizing';
 import {renderApp} from '../../support/render_app';
 
 const GROUP_FILES = {
@@ -81,7 +80,7 @@ describe('deleting a sheet', () => {
   });
 
   it('keeps the file when its text cannot be stored', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderApp({
       files: {'Plan.md': 'text'},
       prepareServices: services =>
@@ -129,7 +128,7 @@ describe('deleting an open sheet', () => {
   });
 
   it('keeps edits that could not be saved', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await askToDeleteEditedSheet();
     failFileCalls(app, 'replaceFile');
 
@@ -149,7 +148,7 @@ describe('deleting an open sheet', () => {
   });
 
   it('stays editable when the file cannot be deleted', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await askToDeleteEditedSheet();
     failFileCalls(app, 'deleteItem');
 

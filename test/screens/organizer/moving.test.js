@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
+import {delayFileCalls, failFileCalls} from '../../support/fault_injection';
 import {
   advanceTime,
   enterText,
@@ -7,8 +8,6 @@ import {
   selectMenuItem,
 } from '../../support/interactions';
 import {
-  delayFileCalls,
-  failFileCalls,
   getAlertText,
   getLastToast,
   moveItem,
@@ -154,7 +153,7 @@ describe('the images of a moved sheet', () => {
   });
 
   it('keep the sheet where it is when one cannot be copied', async () => {
-    expectWarnings();
+    allowWarnings();
     const files = {...sharedFiles, 'b/X.md': ''};
     const app = await renderApp({files});
     failFileCalls(app, 'createFile');

@@ -1,11 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {delayFileCalls} from '../../support/fault_injection';
 import {advanceTime, pressButton} from '../../support/interactions';
-import {
-  delayFileCalls,
-  getLastToast,
-  readLibrary,
-  renameItem,
-} from '../../support/organizing';
+import {getLastToast, readLibrary, renameItem} from '../../support/organizing';
 import {renderApp} from '../../support/render_app';
 
 describe('a slow rename', () => {

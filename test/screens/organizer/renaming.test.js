@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
+import {failFileCalls} from '../../support/fault_injection';
 import {advanceTime, pressButton} from '../../support/interactions';
 import {
-  failFileCalls,
   getAlertText,
   getLastToast,
   readLibrary,
@@ -71,7 +71,7 @@ describe('renaming a sheet', () => {
   });
 
   it('changes no link when the rename fails', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderApp({files: LINKED_FILES});
     failFileCalls(app, 'moveItem');
     await renameItem('Old', 'New');
@@ -204,7 +204,7 @@ describe('the links to a renamed sheet', () => {
   });
 
   it('are reported in a read-only sheet', async () => {
-    expectWarnings();
+    allowWarnings();
     const bytes = Uint8Array.from(Buffer.from('na\xefve [[Old]]', 'latin1'));
     const app = await renderApp({files: {...LINKED_FILES, 'C.md': bytes}});
     await renameItem('Old', 'New');
@@ -228,7 +228,7 @@ describe('the links to a renamed sheet', () => {
   });
 
   it('change on Try Again after a failed write', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderApp({files: LINKED_FILES});
     failFileCalls(app, 'replaceFile', 'B.md');
     await renameItem('Old', 'New');

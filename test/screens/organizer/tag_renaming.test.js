@@ -1,12 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
+import {failFileCalls} from '../../support/fault_injection';
 import {performAction} from '../../support/interactions';
-import {
-  failFileCalls,
-  getAlertText,
-  readLibrary,
-  renameItem,
-} from '../../support/organizing';
+import {getAlertText, readLibrary, renameItem} from '../../support/organizing';
 import {renderApp} from '../../support/render_app';
 
 const FILES = {
@@ -77,7 +73,7 @@ it.each([
 });
 
 it('renames into its own subtree once, also after a failed write', async () => {
-  expectWarnings();
+  allowWarnings();
   const app = await renameTag('project/old');
   failFileCalls(app, 'replaceFile', 'A.md');
   await app.answerDialog('Rename');

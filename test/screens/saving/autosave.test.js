@@ -1,6 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
 import {renderWithSheet} from '../../support/failures';
+import {
+  delayFileCalls,
+  failFileCalls,
+  restoreFileCalls,
+} from '../../support/fault_injection';
 import {
   advanceTime,
   performAction,
@@ -45,7 +50,7 @@ describe('timing', () => {
 
   it('shows Saving until the write has finished', async () => {
     const app = await renderWithSheet();
-    app.delayMethod('replaceFile', 2000);
+    delayFileCalls(app, 'replaceFile', 2000);
 
     await app.typeAndWaitForAutosave('!');
     expect(screen.getByText(/Saving$/)).toBeOnTheScreen();
@@ -55,7 +60,7 @@ describe('timing', () => {
 
   it('also writes what is typed during a write', async () => {
     const app = await renderWithSheet();
-    app.delayMethod('replaceFile', 2000);
+    delayFileCalls(app, 'replaceFile', 2000);
     await app.typeAndWaitForAutosave('!');
 
     await app.typeText('?');
@@ -82,7 +87,7 @@ describe('content', () => {
 
   it('saves to the edited sheet only when another opens during slow writes', async () => {
     const app = await renderWithSheet({files: TWO_SHEETS});
-    app.delayMethod('replaceFile', 3000);
+    delayFileCalls(app, 'replaceFile', 3000);
 
     await app.typeText('!');
     await pressButton('Back');
@@ -128,13 +133,13 @@ describe('a revision gap', () => {
   });
 
   it('keeps the whole text while the file is unreadable', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderWithSheet();
-    app.failMethods('readFile');
+    failFileCalls(app, 'readFile');
 
     await typeWithLostMessage(app);
     await advanceTime(1000);
-    app.repairFiles();
+    restoreFileCalls(app);
     await app.killAndRelaunchApp();
 
     expect(app.getFileText()).toBe('one lost found');
@@ -144,7 +149,7 @@ describe('a revision gap', () => {
 describe('slow and failed I/O', () => {
   it('shows a spinner during a slow read', async () => {
     const app = await renderWithSheet({sheetName: null});
-    app.delayMethod('readFile', 3000);
+    delayFileCalls(app, 'readFile', 3000);
 
     await app.openSheet('Plan');
     await advanceTime(500);
@@ -155,9 +160,9 @@ describe('slow and failed I/O', () => {
   });
 
   it('says that a write failed', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderWithSheet();
-    app.failMethods('replaceFile');
+    failFileCalls(app, 'replaceFile');
 
     await app.typeAndWaitForAutosave('!');
 
@@ -165,12 +170,12 @@ describe('slow and failed I/O', () => {
   });
 
   it('retries a failed write without another keystroke', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderWithSheet();
-    app.failMethods('replaceFile');
+    failFileCalls(app, 'replaceFile');
     await app.typeAndWaitForAutosave('!');
 
-    app.repairFiles();
+    restoreFileCalls(app);
     await advanceTime(5000);
 
     expect(app.getFileText()).toBe('one!');
@@ -178,9 +183,9 @@ describe('slow and failed I/O', () => {
   });
 
   it('never treats an unreadable file as empty', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderWithSheet();
-    app.failMethods('readFile');
+    failFileCalls(app, 'readFile');
 
     await advanceTime(5000);
 

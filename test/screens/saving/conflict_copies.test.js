@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
 import {renderWithSheet} from '../../support/failures';
+import {failFileCalls} from '../../support/fault_injection';
 import {pressButton} from '../../support/interactions';
 import {readLibrary} from '../../support/organizing';
 
@@ -69,9 +70,9 @@ it('asks again when the copy has changed since it was shown', async () => {
 });
 
 it('keeps the copy when the original cannot be written', async () => {
-  expectWarnings();
+  allowWarnings();
   const app = await renderCopy();
-  app.failMethods('replaceFile');
+  failFileCalls(app, 'replaceFile');
 
   await pressButton('Keep Theirs');
 
@@ -79,7 +80,7 @@ it('keeps the copy when the original cannot be written', async () => {
 });
 
 it('opens a copy that is not valid text read-only', async () => {
-  expectWarnings();
+  allowWarnings();
   await renderCopy({content: Uint8Array.of(0xef)});
 
   expect(screen.getByRole('alert')).toHaveTextContent(/isn't UTF-8/);

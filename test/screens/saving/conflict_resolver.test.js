@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
 import {renderWithSheet} from '../../support/failures';
+import {delayFileCalls} from '../../support/fault_injection';
 import {
   advanceTime,
   pressButton,
@@ -121,7 +122,7 @@ describe('choosing', () => {
   });
 
   it('overwrites nothing when the versions cannot be stored', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderConflict();
     app.setDatabaseFull(true);
 
@@ -178,7 +179,7 @@ describe('opening and leaving', () => {
 
   it('closes an action sheet before it opens', async () => {
     const app = await renderWithSheet({windowSize: TABLET_WINDOW});
-    app.delayMethod('readFile', 3000);
+    delayFileCalls(app, 'readFile', 3000);
     app.libraryFiles.setFile('Plan.md', 'two');
     await app.typeText('!');
     await openCollections();

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
 import {renderWithSheet} from '../../support/failures';
+import {failFileCalls} from '../../support/fault_injection';
 import {
   advanceTime,
   performAction,
@@ -83,10 +84,10 @@ describe('restoring', () => {
   });
 
   it('keeps the sheet in the list when the write fails', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderDeletedSheet();
     await pressButton('Plan');
-    app.failMethods('createFile');
+    failFileCalls(app, 'createFile');
 
     await pressButton('Restore');
     await pressButton('Close');

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
 import {renderWithSheet} from '../../support/failures';
 import {
   advanceTime,
@@ -162,7 +162,7 @@ describe('a missing file', () => {
   });
 
   it('stays open when its text cannot be kept', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderMissingSheet();
     app.setDatabaseFull(true);
 

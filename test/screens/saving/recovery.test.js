@@ -1,6 +1,11 @@
 import {createAndroidDevice} from '../../fakes/native/android_device';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
 import {renderWithSheet} from '../../support/failures';
+import {
+  delayFileCalls,
+  failFileCalls,
+  restoreFileCalls,
+} from '../../support/fault_injection';
 import {
   advanceTime,
   performAction,
@@ -42,11 +47,11 @@ describe('a killed web view', () => {
 describe('a killed app', () => {
   it('writes at launch the text that a pending read blocked', async () => {
     const app = await renderWithSheet();
-    app.delayMethod('readFile', 50000);
+    delayFileCalls(app, 'readFile', 50000);
     await app.typeText('!');
     await setAppState('background');
 
-    app.repairFiles();
+    restoreFileCalls(app);
     await app.killAndRelaunchApp();
 
     expect(app.getFileText()).toBe('one!');
@@ -108,14 +113,14 @@ describe('a killed app', () => {
 });
 
 describe('a full disk', () => {
-  beforeEach(expectWarnings);
+  beforeEach(allowWarnings);
 
   it('recovers from the database the text whose file write failed', async () => {
     const app = await renderWithSheet();
-    app.failMethods('replaceFile');
+    failFileCalls(app, 'replaceFile');
     await app.typeAndWaitForAutosave('!');
 
-    app.repairFiles();
+    restoreFileCalls(app);
     await app.killAndRelaunchApp();
 
     expect(app.getFileText()).toBe('one!');
@@ -133,11 +138,11 @@ describe('a full disk', () => {
   it('saves once there is space, after both writes failed', async () => {
     const app = await renderWithSheet();
     app.setDatabaseFull(true);
-    app.failMethods('replaceFile');
+    failFileCalls(app, 'replaceFile');
     await app.typeAndWaitForAutosave('!');
 
     app.setDatabaseFull(false);
-    app.repairFiles();
+    restoreFileCalls(app);
     await advanceTime(5000);
 
     expect(app.getFileText()).toBe('one!');
@@ -151,7 +156,7 @@ describe('a full disk', () => {
     });
     await app.openSheet('Plan');
     app.setDatabaseFull(true);
-    app.failMethods('replaceFile');
+    failFileCalls(app, 'replaceFile');
     await app.typeText('!');
 
     await pressButton('Close Plan');
@@ -163,10 +168,10 @@ describe('a full disk', () => {
 
 describe('changing the library while the text is only in memory', () => {
   async function chooseDirectoryOnFullDisk() {
-    expectWarnings();
+    allowWarnings();
     const app = await renderWithSheet();
     app.setDatabaseFull(true);
-    app.failMethods('replaceFile');
+    failFileCalls(app, 'replaceFile');
     await app.typeAndWaitForAutosave('!');
     await pressButton('Back');
     await pressButton('Settings');
@@ -185,7 +190,7 @@ describe('changing the library while the text is only in memory', () => {
     const app = await chooseDirectoryOnFullDisk();
 
     await app.answerDialog('Cancel');
-    app.repairFiles();
+    restoreFileCalls(app);
     await advanceTime(5000);
 
     expect(app.getFileText()).toBe('one!');
@@ -239,10 +244,10 @@ describe('a damaged database', () => {
     return app;
   }
 
-  it('is set aside', async () => {
+  it('is renamed', async () => {
     const app = await renderDamagedDatabase();
 
-    expect(app.sqlite.setAsideFileNames).toEqual(['deckle.sqlite']);
+    expect(app.sqlite.renamedFileNames).toEqual(['deckle.sqlite']);
   });
 
   it('is reported to the user', async () => {

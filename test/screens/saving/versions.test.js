@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {expectWarnings} from '../../support/console_output';
+import {allowWarnings} from '../../support/console_output';
 import {renderWithSheet} from '../../support/failures';
 import {
   advanceTime,
@@ -75,7 +75,7 @@ describe('taking versions', () => {
   });
 
   it('says when a version cannot be saved', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderWithSheet();
     app.setDatabaseFull(true);
 
@@ -150,7 +150,7 @@ describe('restoring', () => {
   });
 
   it('changes nothing when the current text cannot be kept', async () => {
-    expectWarnings();
+    allowWarnings();
     const app = await renderEditedSheet();
     app.setDatabaseFull(true);
 

@@ -6,7 +6,7 @@ const setInputState = StateEffect.define();
 
 // A tap gives the focus, and can end, before it moves the cursor. Redrawing for the
 // old cursor meanwhile would replace the text under the finger.
-const TAP_SETTLE_DELAY = 50;
+const TAP_SETTLE_DELAY_MS = 50;
 
 // Selection handles send the page no pointer events. Their drag shows as a
 // series of selections that keep one end.
@@ -67,7 +67,7 @@ const inputStatePlugin = ViewPlugin.define(view => {
     setTimeout(() => {
       reportNativeSelection();
       dispatchInputState();
-    }, TAP_SETTLE_DELAY);
+    }, TAP_SETTLE_DELAY_MS);
   }
 
   function handlePointerDown() {

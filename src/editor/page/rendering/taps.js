@@ -2,7 +2,7 @@ import {Facet} from '@codemirror/state';
 import {ViewPlugin} from '@codemirror/view';
 
 const MAX_TAP_DISTANCE = 10;
-const MAX_TAP_DURATION = 500;
+const MAX_TAP_DURATION_MS = 500;
 
 function findTapAction(view, target) {
   const targets = view.state.facet(tapTarget);
@@ -42,7 +42,7 @@ const tapPlugin = ViewPlugin.define(view => {
         clientY - touchStart.clientY,
       );
       const duration = event.timeStamp - touchStart.timeStamp;
-      if (distance <= MAX_TAP_DISTANCE && duration <= MAX_TAP_DURATION) {
+      if (distance <= MAX_TAP_DISTANCE && duration <= MAX_TAP_DURATION_MS) {
         runTapAction(event);
       }
     },

@@ -8,7 +8,7 @@ import {isPlainTyping} from './plain_typing';
 const refreshDecorations = StateEffect.define();
 
 // CodeMirror reads the last text of a composition after `compositionend`.
-const COMPOSITION_END_DELAY = 60;
+const COMPOSITION_END_DELAY_MS = 60;
 
 // Rebuilds the viewport's decorations after a change outside the state.
 export function refreshViewport(view) {
@@ -138,7 +138,7 @@ class ViewportDecorations {
         reportNativeSelection();
         refreshViewport(this.view);
       }
-    }, COMPOSITION_END_DELAY);
+    }, COMPOSITION_END_DELAY_MS);
   }
 
   destroy() {

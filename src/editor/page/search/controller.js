@@ -6,7 +6,7 @@ import {searchField, setSearchEffect} from './highlighting';
 import {compileSearch, findMatches} from './matches';
 
 // Counting reads the whole text, so after an edit it waits this long.
-const RECOUNT_INTERVAL = 400;
+const RECOUNT_INTERVAL_MS = 400;
 
 // Find and Replace on the shown document. The query outlives document switches.
 export function createSearchController(host, workspace) {
@@ -36,7 +36,7 @@ export function createSearchController(host, workspace) {
   const {scheduleReport, flushReport} = createReporter({
     host,
     type: 'searchStateChanged',
-    interval: RECOUNT_INTERVAL,
+    interval: RECOUNT_INTERVAL_MS,
     getPayload: () =>
       workspace.getShownRecord() && {
         matchCount: getMatches().length,

@@ -8,7 +8,7 @@ import {
   restoreReadingPosition,
 } from './reading_position';
 
-const SCROLL_SETTLE_DELAY = 100;
+const SCROLL_SETTLE_DELAY_MS = 100;
 
 // Shows one document of `documents` and keeps its reading position.
 // Each pane gets `extensions`. `onUpdate` follows each update of a pane, and
@@ -63,7 +63,7 @@ export function createWorkspace({
     scrollTimer ??= setTimeout(() => {
       captureReadingPosition();
       onScroll();
-    }, SCROLL_SETTLE_DELAY);
+    }, SCROLL_SETTLE_DELAY_MS);
   }
 
   function restoreScroll() {
