@@ -42,7 +42,7 @@ function App({services}) {
     store.startApp();
     return () => {
       unsubscribe();
-      store.library.closeLibrary();
+      store.stopApp();
     };
   }, [store]);
 

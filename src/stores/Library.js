@@ -63,6 +63,9 @@ const Library = types
       const {bookmark} = yield libraryFiles.openLibrary(location);
       self.location = {...location, bookmark};
       const libraryId = yield storeLocation(self.location);
+      if (root.isStopped) {
+        return;
+      }
       self.scope = {database: root.database, libraryId};
       self.sessions = new SessionRegistry({
         libraryFiles,
@@ -77,6 +80,11 @@ const Library = types
         onError: root.reportError,
       });
       yield Promise.all(getScopedStores().map(store => store.openScope()));
+      // Stores that were still loading have started their timers since stopApp.
+      if (root.isStopped) {
+        yield self.closeLibrary();
+        return;
+      }
       self.problem = null;
       self.isOpen = true;
       root.tabs.recoverUnsavedText().catch(root.reportError);
@@ -108,7 +116,7 @@ const Library = types
         return;
       }
       const location = yield directoryPicker.pickDirectory();
-      if (location === null) {
+      if (location === null || root.isStopped) {
         return;
       }
       if (self.isOpen) {

@@ -60,6 +60,7 @@ const RootStore = types
       'starting',
     ),
     isInForeground: true,
+    isStopped: false,
   })
   .volatile(() => ({database: null}))
   .views(self => ({
@@ -110,8 +111,16 @@ const RootStore = types
 
     return {
       startApp: flow(function* () {
+        self.isStopped = false;
         yield* runStartup(connectDatabase());
       }),
+
+      // Android can recreate the activity during startup. A new store then takes
+      // over the same services, and this one must not finish opening the library.
+      stopApp() {
+        self.isStopped = true;
+        self.library.closeLibrary();
+      },
 
       startWithNewDatabase: flow(function* () {
         const openConnection = self.database;

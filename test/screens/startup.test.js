@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {allowWarnings} from '../support/console_output';
 import {injectSqlFailures} from '../support/fault_injection';
-import {pressButton} from '../support/interactions';
+import {advanceTime, performAction, pressButton} from '../support/interactions';
 import {renderApp} from '../support/render_app';
 
 const FILES = {'Plan.md': 'one'};
@@ -62,5 +62,37 @@ describe('a database that cannot be read', () => {
 
     expect(screen.getByRole('button', {name: 'Plan'})).toBeOnTheScreen();
     expect(app.sqlite.renamedFileNames).toEqual(expectedRenamedFileNames);
+  });
+});
+
+// Android unmounts the app when it recreates the activity, and keeps the runtime.
+describe('an app that is unmounted during startup', () => {
+  // Returns a function that lets the suspended reads finish.
+  function suspendFlagReads(flagStorage, flagPrefix) {
+    const {getItem} = flagStorage;
+    let resumeReads;
+    const resumption = new Promise(resolve => (resumeReads = resolve));
+    flagStorage.getItem = async name => {
+      if (name.startsWith(flagPrefix)) {
+        await resumption;
+      }
+      return getItem(name);
+    };
+    return () => performAction(resumeReads);
+  }
+
+  it.each([
+    ['before the library opens', 'libraryLocation'],
+    ['while the stores load', 'libraryView'],
+  ])('leaves no polling timer, %s', async (_stage, flagPrefix) => {
+    const app = await renderApp({files: FILES});
+    const resumeReads = suspendFlagReads(app.flagStorage, flagPrefix);
+    await app.relaunchApp();
+    screen.unmount();
+    await resumeReads();
+
+    await advanceTime(30000);
+
+    expect(jest.getTimerCount()).toBe(0);
   });
 });
