@@ -119,13 +119,15 @@ it('removes the goal', async () => {
   expect(screen.getByRole('button', {name: 'Set a Goal'})).toBeOnTheScreen();
 });
 
-it('shows the goal on the card after a relaunch', async () => {
+it('announces the goal with the card after a relaunch', async () => {
   const app = await openDashboard();
   await setGoal({target: '4'});
 
   await app.relaunchApp();
 
-  expect(screen.getByLabelText('Goal met: 4 of 4 words')).toBeOnTheScreen();
+  expect(screen.getByHintText(/^Goal met: 4 of 4 words, /)).toBe(
+    screen.getByRole('button', {name: 'Essay'}),
+  );
 });
 
 it('keeps the form when the goal cannot be stored', async () => {

@@ -5,6 +5,7 @@ import HighlightedText from '../base/highlighted_text';
 import {useStore} from '../base/store_context';
 import CardCaption from './card_caption';
 import ListCard, {CARD_GAP} from './list_card';
+import {getAlignmentStyle} from './text_alignment';
 
 function SearchResultCell({result}) {
   const {browser, library, search} = useStore();
@@ -31,12 +32,14 @@ function SearchResultCell({result}) {
           numberOfLines={2}
           text={sheet.name}
           ranges={nameRanges}
+          style={getAlignmentStyle(sheet.name)}
         />
         {snippet.text !== '' && (
           <HighlightedText
             variant="excerpt"
             color="secondaryText"
             numberOfLines={2}
+            style={getAlignmentStyle(snippet.text)}
             {...snippet}
           />
         )}

@@ -1,16 +1,18 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {formatCount, formatDay, formatTime} from '../../utils/formatting';
+import {describeGoal, getGoalProgress} from '../../utils/goals';
 import {formatMegabytes, MAX_SHEET_SIZE} from '../../utils/limits';
 import Icon from '../base/icon';
 import Label from '../base/label';
 import Menu from '../base/menu';
 import {useStore} from '../base/store_context';
-import GoalIndicator from '../goals/goal_indicator';
+import GoalBadge from '../goals/goal_badge';
 import {getMenuTargetProps, getSheetMenu} from '../library/item_menus';
 import CardCaption from './card_caption';
 import ListCard, {CARD_GAP} from './list_card';
 import SwipeActions from './swipe_actions';
+import {getAlignmentStyle, isCounterDirectional} from './text_alignment';
 
 const CONFLICT_NOTICE = {
   icon: 'git-compare-arrows',
@@ -57,9 +59,19 @@ function listDetails(sheet, {dateField, todayStart}) {
     : [date, formatCount(sheet.wordCount, 'word')];
 }
 
+// {progress, label} of a catalog sheet's goal, or null.
+function getGoalSummary(goal, sheet) {
+  if (goal === null) {
+    return null;
+  }
+  const progress = getGoalProgress(goal, sheet);
+  const {statusLabel, amountLabel} = describeGoal(goal, progress);
+  return {progress, label: `${statusLabel}: ${amountLabel}`};
+}
+
 function SheetCell({sheet}) {
   const store = useStore();
-  const {browser, conflicts, organizer, tabs} = store;
+  const {browser, conflicts, goals, organizer, tabs} = store;
   const {path} = sheet;
   const isConflictCopy = conflicts.getOriginalPath(path) !== null;
   const isPinned = browser.isPinned(path);
@@ -67,6 +79,13 @@ function SheetCell({sheet}) {
   const notice = isConflictCopy ? CONFLICT_NOTICE : getStatusNotice(sheet);
   const summary = notice?.text ?? getSummary(sheet);
   const details = listDetails(sheet, browser);
+  const goalSummary = notice
+    ? null
+    : getGoalSummary(goals.getGoal(path), sheet);
+  // A screen reader reads a button as one element, so the hint includes the goal.
+  const hint = [goalSummary?.label, summary, ...details]
+    .filter(Boolean)
+    .join(', ');
   const menuSections = getSheetMenu(store, path);
 
   function openSheet() {
@@ -80,7 +99,7 @@ function SheetCell({sheet}) {
       <Menu sections={menuSections} opensOnLongPress>
         <ListCard
           aria-label={sheet.name}
-          accessibilityHint={[summary, ...details].join(', ')}
+          accessibilityHint={hint}
           isSelected={isHighlighted}
           onPress={isSwiped ? undefined : openSheet}
           accessory={
@@ -90,12 +109,21 @@ function SheetCell({sheet}) {
                 color={notice.color ?? 'secondaryText'}
               />
             ) : (
-              <GoalIndicator sheet={sheet} />
+              goalSummary && (
+                <GoalBadge progress={goalSummary.progress} size={26} />
+              )
             )
           }
           {...getMenuTargetProps(menuSections)}>
-          <View style={styles.titleRow}>
-            <Label variant="rowTitle" numberOfLines={2} style={styles.title}>
+          <View
+            style={[
+              styles.titleRow,
+              isCounterDirectional(sheet.name) && styles.reversedRow,
+            ]}>
+            <Label
+              variant="rowTitle"
+              numberOfLines={2}
+              style={[styles.title, getAlignmentStyle(sheet.name)]}>
               {sheet.name}
             </Label>
             {isPinned && (
@@ -108,7 +136,8 @@ function SheetCell({sheet}) {
             <Label
               variant="excerpt"
               color={notice?.color ?? 'secondaryText'}
-              numberOfLines={2}>
+              numberOfLines={2}
+              style={getAlignmentStyle(summary)}>
               {summary}
             </Label>
           )}
@@ -141,6 +170,7 @@ function SheetCell({sheet}) {
 const styles = StyleSheet.create({
   cell: {paddingBottom: CARD_GAP},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  reversedRow: {flexDirection: 'row-reverse'},
   title: {flexShrink: 1},
 });
 

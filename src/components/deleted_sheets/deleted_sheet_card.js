@@ -7,6 +7,7 @@ import Label from '../base/label';
 import {useStore} from '../base/store_context';
 import CardCaption from '../cells/card_caption';
 import ListCard from '../cells/list_card';
+import {getAlignmentStyle} from '../cells/text_alignment';
 
 export function listDeletionDetails(sheet, libraryName) {
   return [
@@ -29,11 +30,18 @@ export default function DeletedSheetCard({sheet}) {
       aria-label={name}
       accessibilityHint={details.join(', ')}
       onPress={() => deletedSheets.previewSheet(sheet)}>
-      <Label variant="rowTitle" numberOfLines={2}>
+      <Label
+        variant="rowTitle"
+        numberOfLines={2}
+        style={getAlignmentStyle(name)}>
         {name}
       </Label>
       {excerpt !== '' && (
-        <Label variant="excerpt" color="secondaryText" numberOfLines={2}>
+        <Label
+          variant="excerpt"
+          color="secondaryText"
+          numberOfLines={2}
+          style={getAlignmentStyle(excerpt)}>
           {excerpt}
         </Label>
       )}
