@@ -1,7 +1,7 @@
 import {flow, getEnv} from 'mobx-state-tree';
 import {buildExcerpt, exportDocument} from '../export/export_document';
 import {EXPORT_FORMATS} from '../export/formats';
-import {describeFailure, describeSkippedImages} from '../export/messages';
+import {describeSkippedImages} from '../export/messages';
 import {
   listGroupSheetPaths,
   readCurrentBytes,
@@ -9,9 +9,13 @@ import {
 } from '../export/sheet_sources';
 import {getFileName, getSheetName} from '../utils/paths';
 import {confirmAction} from './confirmation';
+import {describeExportFailure} from './export_failures';
 import LibraryScoped from './models/LibraryScoped';
 
 const MAX_DIALOG_IMAGE_COUNT = 12;
+const WRITE_FAILURE_MESSAGE =
+  "This device couldn't create the file. Try again, or choose another format.";
+const PREVIEW_FAILURE_MESSAGE = "Deckle couldn't lay out the pages.";
 
 // What happens to the file once it is written.
 const DELIVERIES = {
@@ -20,12 +24,14 @@ const DELIVERIES = {
     getFailureTitle: ({label}) => `Couldn't export ${label}`,
     getProgressLabel: ({label}) => `Exporting ${label}…`,
     deliverFile: (exportFiles, file) => exportFiles.shareFile(file),
+    failureMessage: "The file was made, but sharing didn't start. Try again.",
   },
   print: {
     confirmLabel: 'Print Anyway',
     getFailureTitle: ({label}) => `Couldn't print the ${label}`,
     getProgressLabel: () => 'Preparing to print…',
     deliverFile: (exportFiles, {filePath}) => exportFiles.printPdf(filePath),
+    failureMessage: "The file was made, but printing didn't start. Try again.",
   },
 };
 
@@ -92,6 +98,7 @@ const Export = LibraryScoped.named('Export')
       self.job = {label: delivery.getProgressLabel(format), controller};
       self.progress = 0;
       self.failure = null;
+      let stepMessage = WRITE_FAILURE_MESSAGE;
       try {
         const {filePath, skippedImages} = yield exportDocument({
           source: createSource(),
@@ -103,6 +110,7 @@ const Export = LibraryScoped.named('Export')
           onProgress: progress => !signal.aborted && self.setProgress(progress),
         });
         self.job = null;
+        stepMessage = delivery.failureMessage;
         if (yield* confirmSkippedImages(skippedImages, delivery)) {
           yield delivery.deliverFile(exportFiles, {
             filePath,
@@ -114,7 +122,7 @@ const Export = LibraryScoped.named('Export')
           self.job = null;
           self.failure = {
             title: delivery.getFailureTitle(format),
-            message: describeFailure(error),
+            message: describeExportFailure(error, stepMessage),
           };
           root.reportError(error);
         }
@@ -167,7 +175,10 @@ const Export = LibraryScoped.named('Export')
           }
         } catch (error) {
           if (!signal.aborted) {
-            self.previewFailure = describeFailure(error);
+            self.previewFailure = describeExportFailure(
+              error,
+              PREVIEW_FAILURE_MESSAGE,
+            );
             root.reportError(error);
           }
         }

@@ -270,9 +270,40 @@ describe('a failed export', () => {
       screen.getByRole('alert', {name: "Couldn't export Word"}),
     ).toBeOnTheScreen();
     expect(
-      screen.getByText('No space left on device. Try again.'),
+      screen.getByText(
+        'This device is out of storage. Free some space, then try again.',
+      ),
     ).toBeOnTheScreen();
   });
+
+  it.each([
+    [
+      'createPdf',
+      'timed out: timeoutMs=310000',
+      'It took too long. Try again with fewer sheets or pictures.',
+    ],
+    [
+      'createPdf',
+      'code=7',
+      "This device couldn't create the file. Try again, or choose another format.",
+    ],
+    [
+      'shareFile',
+      'code=7',
+      "The file was made, but sharing didn't start. Try again.",
+    ],
+  ])(
+    'explains that %s failed with %j',
+    async (method, errorMessage, expectedMessage) => {
+      allowWarnings();
+      const app = await openExport('Text');
+      app.exportFiles[method].mockRejectedValueOnce(new Error(errorMessage));
+
+      await pressButton('Export PDF');
+
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    },
+  );
 
   it('only ever reads the library', async () => {
     const {libraryFiles} = await failWordExport();
