@@ -15,7 +15,8 @@ function listOptions(table) {
 const FORMAT_OPTIONS = listOptions(EXPORT_FORMATS);
 const PAPER_OPTIONS = listOptions(PAPER_SIZES);
 
-// The format, and under it the name of the file beside its paper size.
+// The format, and under it the name of the file beside its paper size. HTML has a
+// paper size too: it sets the file's column width and its printed page.
 function FormatOptions() {
   const {export: exportStore, settings} = useStore();
   const textProps = {
@@ -33,10 +34,17 @@ function FormatOptions() {
       />
       <View style={styles.row}>
         <View style={styles.file}>
-          <Label variant="captionTitle" ellipsizeMode="middle" {...textProps}>
-            {exportStore.title +
-              EXPORT_FORMATS[settings.exportFormat].extension}
-          </Label>
+          <View accessible style={styles.fileName}>
+            <Label variant="captionTitle" style={styles.title} {...textProps}>
+              {exportStore.title}
+            </Label>
+            <Label
+              variant="captionTitle"
+              style={styles.extension}
+              {...textProps}>
+              {EXPORT_FORMATS[settings.exportFormat].extension}
+            </Label>
+          </View>
           {exportStore.isGroup && (
             <Label variant="caption" color="secondaryText" {...textProps}>
               {`${formatCount(
@@ -61,6 +69,9 @@ const styles = StyleSheet.create({
   container: {paddingHorizontal: SCREEN_MARGIN},
   row: {flexDirection: 'row', alignItems: 'center', gap: 12},
   file: {flex: 1, paddingLeft: 4},
+  fileName: {flexDirection: 'row'},
+  title: {flexShrink: 1},
+  extension: {flexShrink: 0},
 });
 
 export default observer(FormatOptions);

@@ -14,7 +14,7 @@ import CloseButton from '../../components/header/close_button';
 
 // From these window widths, the options are a column beside the preview.
 const MIN_WIDE_WIDTHS = {landscape: 560, portrait: 800};
-const OPTIONS_COLUMN_WIDTH = 320;
+const OPTIONS_COLUMN_WIDTH = 344;
 
 export default function ExportScreen() {
   const styles = useStyles();
