@@ -1,14 +1,40 @@
-import {analyzeSheet} from '../../markdown/analysis';
+import {normalizeSourceText} from '../../markdown/source_text';
+import {parseNextChunk, readBlock} from '../../markdown/text_blocks';
 import {findAnchorRange, findTermRanges} from './text_folding';
 
 const LEADING_LENGTH = 36;
 const SNIPPET_LENGTH = 160;
 const ELLIPSIS = '…';
+const BLOCK_SEPARATOR = ' · ';
+const LEADING_SEPARATOR_PATTERN = /^· /;
+const FOOTNOTE_REFERENCE_PATTERN = /\[\^[^[\]^\s]+\]/g;
 const LOW_SURROGATE_START_PATTERN = /^[\udc00-\udfff]/;
 const HIGH_SURROGATE_END_PATTERN = /[\ud800-\udbff]$/;
 
 function collapseWhitespace(text) {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+// A footnote reference is markup only if it has a definition, and the sheet's
+// definitions are outside `source`.
+function createFootnoteEnvironment(source) {
+  const environment = {};
+  const references = source.match(FOOTNOTE_REFERENCE_PATTERN);
+  if (references !== null) {
+    const definitions = references.map(label => `${label}:\n`).join('');
+    parseNextChunk(definitions, environment, 0, definitions.length);
+  }
+  return environment;
+}
+
+// `source` on one line without markup, with list items and table cells separated.
+function getPlainText(source) {
+  const text = normalizeSourceText(source);
+  const environment = createFootnoteEnvironment(text);
+  return parseNextChunk(text, environment, 0, text.length)
+    .blocks.map(block => collapseWhitespace(readBlock(block, environment).text))
+    .filter(Boolean)
+    .join(BLOCK_SEPARATOR);
 }
 
 function getBlockAround(passage, {from, to}) {
@@ -34,6 +60,7 @@ function clipAround(text, {from, to}, hasOwnStart) {
   const end = Math.max(to, start + SNIPPET_LENGTH);
   const clippedText = text
     .slice(start, end)
+    .replace(LEADING_SEPARATOR_PATTERN, '')
     .replace(LOW_SURROGATE_START_PATTERN, '')
     .replace(HIGH_SURROGATE_END_PATTERN, '');
   return (
@@ -51,7 +78,7 @@ export function createSnippet({passage, isSheetStart, terms}) {
     return null;
   }
   const block = getBlockAround(passage, sourceRange);
-  let text = collapseWhitespace(analyzeSheet(block.source).plainText);
+  let text = getPlainText(block.source);
   let range = findAnchorRange(text, terms);
   if (range === null) {
     text = collapseWhitespace(block.source);

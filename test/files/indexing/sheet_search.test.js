@@ -156,6 +156,21 @@ describe('a result', () => {
     });
   });
 
+  it.each([
+    [
+      'omits a footnote reference',
+      'The ferry.[^1]\n\n[^1]: Late.',
+      'The ferry.',
+    ],
+    ['keeps brackets in code', 'The ferry `[^a-z]`', 'The ferry [^a-z]'],
+    ['separates list items', '- The ferry\n- The quay', 'The ferry · The quay'],
+    ['joins the lines of a paragraph', 'The ferry\nleft.', 'The ferry left.'],
+  ])('has a snippet that %s', async (_behavior, text, expectedText) => {
+    const {snippet} = await searchOneSheet(text, 'ferry');
+
+    expect(snippet.text).toBe(expectedText);
+  });
+
   it('shows the source when the match is inside markup', async () => {
     const {snippet} = await searchOneSheet('[a](https://ferry.test)', 'ferry');
 
