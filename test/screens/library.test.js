@@ -272,6 +272,22 @@ describe('a scan', () => {
     expect(listSheetNames()).toContain('29');
   });
 
+  it('shows no sheet count or hint before the first listing ends', async () => {
+    await renderApp({
+      files: NESTED_FILES,
+      windowSize: WIDE_TABLET_WINDOW,
+      prepareServices: ({libraryFiles}) =>
+        libraryFiles.setInterceptor(
+          ({method}) => method === 'listDirectory' && new Promise(() => {}),
+        ),
+    });
+
+    expect(
+      screen.getByRole('button', {name: 'All Sheets'}),
+    ).not.toHaveTextContent(/0/);
+    expect(screen.queryByText('Subfolders appear here as groups.')).toBeNull();
+  });
+
   it('can be tried again after it failed', async () => {
     allowWarnings();
     const app = await renderApp({

@@ -21,9 +21,12 @@ export default function CollectionCell({
 }) {
   const {title, label, icon, depth, sheetCount, hasChildren, isExpanded} = row;
   const paddingLeft = 14 + Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH;
+  const hasCount = sheetCount !== null;
   const button = (
     <Touchable
-      aria-label={`${label}, ${formatCount(sheetCount, 'sheet')}`}
+      aria-label={
+        hasCount ? `${label}, ${formatCount(sheetCount, 'sheet')}` : label
+      }
       aria-selected={isSelected}
       onPress={onSelect}
       style={[styles.button, {paddingLeft}, !hasChildren && styles.leaf]}
@@ -36,9 +39,11 @@ export default function CollectionCell({
         style={styles.fill}>
         {title}
       </Label>
-      <Label variant="excerpt" color="secondaryText">
-        {formatNumber(sheetCount)}
-      </Label>
+      {hasCount && (
+        <Label variant="excerpt" color="secondaryText">
+          {formatNumber(sheetCount)}
+        </Label>
+      )}
     </Touchable>
   );
   return (

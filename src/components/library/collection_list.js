@@ -31,11 +31,16 @@ function listItems({browser, catalog, deletedSheets}) {
     browser.expansions,
   );
   const tagRows = listTreeRows('tag', catalog.tagTree, browser.expansions);
+  // The index of an earlier launch gives counts before the first listing ends.
+  const isContentKnown = catalog.hasListed || catalog.sheetPaths.length > 0;
   const fixedRows = listFixedRows({
-    all: catalog.sheetPaths.length,
-    pinned: browser.pinnedCount,
+    all: isContentKnown ? catalog.sheetPaths.length : null,
+    pinned: isContentKnown ? browser.pinnedCount : null,
     deleted: deletedSheets.count,
   });
+  if (!isContentKnown) {
+    return createRowItems(fixedRows);
+  }
   return [
     ...createRowItems(fixedRows),
     {
@@ -148,7 +153,7 @@ const styles = StyleSheet.create({
     marginTop: 6,
     marginBottom: -4,
   },
-  title: {flex: 1, paddingTop: 0, paddingBottom: 0},
+  title: {flex: 1, paddingTop: 8, paddingBottom: 8},
   hint: {paddingHorizontal: 4, paddingBottom: 4},
 });
 

@@ -23,7 +23,7 @@ function getNodeCollection(kind, node) {
   return {kind, name: kind === 'group' ? node.path : node.key};
 }
 
-// `sheetCounts` has a count for each kind of fixed collection.
+// `sheetCounts` has a count for each kind of fixed collection, or null while unknown.
 export function listFixedRows(sheetCounts) {
   return Object.entries(FIXED_COLLECTIONS).map(([kind, {title, icon}]) => ({
     collection: {kind, name: ''},
