@@ -30,7 +30,7 @@ function TextSample({showsAllElements = false}) {
         A quiet page
       </Label>
       <Label style={textStyle}>
-        Text looks like this, with{' '}
+        {showsAllElements ? 'Text with ' : 'Text looks like this, with '}
         <Text style={[styles.link, getColorStyle('link')]}>a link</Text>
         {showsAllElements ? ' and ' : ' to follow when the chapter is done.'}
         {showsAllElements && (
@@ -43,11 +43,11 @@ function TextSample({showsAllElements = false}) {
         <>
           <View style={styles.quote}>
             <Label style={[textStyle, getColorStyle('quote')]}>
-              Someone said this once.
+              A short quotation.
             </Label>
           </View>
           <View style={styles.table}>
-            {['A table', 'with two cells'].map(text => (
+            {['A table', 'Two cells'].map(text => (
               <View key={text} style={styles.cell}>
                 <Label style={[smallStyle, getColorStyle('table')]}>
                   {text}
