@@ -8,7 +8,8 @@ import {createStylesHook} from '../base/theme_context';
 
 // Appended to a #RRGGBB token.
 const TINT_ALPHA = '30';
-const THIN_SPACE = '\u2009';
+// Literata's word space is too narrow to separate two tinted runs.
+const EN_SPACE = '\u2002';
 
 // The parts of a changed segment that each `mode` shows, as [text, mark].
 const MARKED_PARTS = {
@@ -16,7 +17,7 @@ const MARKED_PARTS = {
   new: ({newText}) => [[newText, 'differing']],
   merged: ({oldText, newText}) => [
     [oldText, 'removed'],
-    [oldText !== '' && newText !== '' ? THIN_SPACE : '', null],
+    [oldText !== '' && newText !== '' ? EN_SPACE : '', null],
     [newText, 'added'],
   ],
 };
