@@ -6,6 +6,12 @@ body .cm-editor .cm-tooltip.cm-tooltip-autocomplete {
   box-shadow: 0 6px 24px rgba(0, 0, 0, 0.16);
 }
 
+/* A shadow barely shows on a dark page, so the border marks the edge. */
+.is-dark body .cm-editor .cm-tooltip.cm-tooltip-autocomplete {
+  border-color: var(--color-secondary-text);
+  box-shadow: 0 8px 28px rgba(0, 0, 0, 0.6);
+}
+
 body .cm-editor .cm-tooltip.cm-tooltip-autocomplete > ul {
   box-sizing: border-box;
   width: min(300px, 100vw - 32px);
