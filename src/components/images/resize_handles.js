@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
-import {useMemo} from 'react';
-import {View} from 'react-native';
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {MIN_TARGET_SIZE} from '../../theme/metrics';
 import {useStore} from '../base/store_context';
@@ -43,7 +43,18 @@ function createResizeGesture(images, corner) {
     );
 }
 
-function ResizeHandle({corner, rectangle: {x, y, width, height}}) {
+// A handle whose corner is outside the page, or too near its edge, moves along the
+// image's side. It never overlaps the other handle of that side.
+function getHandleCenterY({y, height}, corner, pageHeight) {
+  const margin = MIN_TARGET_SIZE / 2;
+  const bottom = y + height;
+  return corner.ySign > 0
+    ? Math.min(bottom, Math.max(pageHeight - margin, y + MIN_TARGET_SIZE))
+    : Math.max(y, Math.min(margin, bottom - MIN_TARGET_SIZE));
+}
+
+function ResizeHandle({corner, rectangle, pageHeight}) {
+  const {x, width} = rectangle;
   const styles = useStyles();
   const {images} = useStore();
   const gesture = useMemo(
@@ -52,7 +63,7 @@ function ResizeHandle({corner, rectangle: {x, y, width, height}}) {
   );
   const position = {
     left: x + (corner.xSign > 0 ? width : 0) - MIN_TARGET_SIZE / 2,
-    top: y + (corner.ySign > 0 ? height : 0) - MIN_TARGET_SIZE / 2,
+    top: getHandleCenterY(rectangle, corner, pageHeight) - MIN_TARGET_SIZE / 2,
   };
   return (
     <GestureDetector gesture={gesture}>
@@ -70,12 +81,25 @@ function ResizeHandle({corner, rectangle: {x, y, width, height}}) {
 // Overlays the web view. ImageToolbar does the same without dragging.
 function ResizeHandles() {
   const {rectangle} = useStore().images;
+  const [pageHeight, setPageHeight] = useState(Infinity);
   if (rectangle === null) {
     return null;
   }
-  return CORNERS.map(corner => (
-    <ResizeHandle key={corner.name} corner={corner} rectangle={rectangle} />
-  ));
+  return (
+    <View
+      pointerEvents="box-none"
+      onLayout={({nativeEvent}) => setPageHeight(nativeEvent.layout.height)}
+      style={StyleSheet.absoluteFill}>
+      {CORNERS.map(corner => (
+        <ResizeHandle
+          key={corner.name}
+          corner={corner}
+          rectangle={rectangle}
+          pageHeight={pageHeight}
+        />
+      ))}
+    </View>
+  );
 }
 
 const useStyles = createStylesHook(colors => ({

@@ -121,6 +121,26 @@ it('opens the grid on the tapped cell and saves it', async () => {
   );
 });
 
+it('keeps the bottom handles above the toolbar for an image taller than the page', async () => {
+  const app = await openApp({
+    files: {
+      'Trip.md': '![Map](map.svg)\n',
+      'map.svg':
+        '<svg xmlns="http://www.w3.org/2000/svg" width="200" height="2000"/>',
+    },
+  });
+  await app.openSheet('Trip');
+
+  await app.editorFrame.getByAltText('Map').tap();
+
+  const toolbar = app.page.getByRole('toolbar', {name: 'Picture'});
+  const handle = app.page.getByTestId('bottomRightResizeHandle');
+  await waitUntil(async () => {
+    const {y, height} = await handle.boundingBox();
+    expect(y + height).toBeLessThanOrEqual((await toolbar.boundingBox()).y);
+  });
+});
+
 it('writes a width when a corner of an image is dragged', async () => {
   const app = await openApp({
     files: {
