@@ -73,8 +73,22 @@
 .md-front-matter::before {
   display: none;
 }
+/* With shorter lines, the arrow keys skip the first field. */
 .cm-editor .cm-line.md-front-matter.md-code-fence {
-  line-height: 0.65;
+  line-height: 0.5;
+}
+/* CodeMirror's 1em spacer beside hidden markup would set the fence's height. */
+.cm-editor .md-front-matter.md-code-fence .cm-widgetBuffer {
+  height: 0.5em;
+  vertical-align: top;
+}
+/* The closing fence already separates the caption from what follows. */
+.cm-editor .md-front-matter + .cm-line.md-blank {
+  line-height: 0.3;
+}
+.cm-editor .md-front-matter + .cm-line.md-heading,
+.cm-editor .md-front-matter + .md-blank + .cm-line.md-heading {
+  padding-top: 0;
 }
 .md-front-matter-key {
   font-weight: 600;
