@@ -4,7 +4,8 @@ import {selectText} from '../database/index/reads';
 import {createAttachmentFinder} from '../files/indexing/attachments';
 import {findBacklinks} from '../files/indexing/backlinks';
 import {createLibraryIndex} from '../files/indexing/library_index';
-import {createNameTable, matchNames} from '../files/indexing/name_matching';
+import {matchNames} from '../files/indexing/name_matching';
+import {createNameTable} from '../files/indexing/name_table';
 import {createTagTable, searchIndex} from '../files/indexing/sheet_search';
 import {findAnchorRange, parseQueryTerms} from '../files/indexing/text_folding';
 import {

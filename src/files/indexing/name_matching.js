@@ -1,5 +1,6 @@
 import UFuzzy from '@leeoniya/ufuzzy';
 import {getSheetName} from '../../utils/paths';
+import {findIndexesWithCharacters, findIndexesWithTerm} from './name_table';
 import {
   findTermRanges,
   foldText,
@@ -9,12 +10,15 @@ import {
 
 const MAX_NAME_MATCH_COUNT = 20;
 const MAX_TYPO_QUERY_LENGTH = 40;
+// Nearly every name contains a part of a shorter word.
+const MIN_SPLIT_WORD_LENGTH = 5;
 const MAX_TYPO_CANDIDATE_COUNT = 100;
 // File systems allow 255 characters in a name.
 const NAME_LENGTH_BOUND = 256;
 const SEPARATOR = '[ -/:-@\\[-`{-~]';
 const SEPARATOR_PATTERN = new RegExp(SEPARATOR);
 const SEPARATORS_PATTERN = new RegExp(`${SEPARATOR}+`, 'g');
+const WORD_OR_NUMBER_PATTERN = /\d+|[^\d ]+/g;
 
 // One wrong, missing, extra or swapped character in each word, in any script.
 const typoMatcher = new UFuzzy({
@@ -23,10 +27,6 @@ const typoMatcher = new UFuzzy({
   interBound: SEPARATOR,
   intraChars: '[^ ]',
 });
-
-export function createNameTable(paths) {
-  return {paths, foldedNames: paths.map(path => foldText(getSheetName(path)))};
-}
 
 // Lower is better: a match that starts a word, then an early one, then a short name.
 function getNameCost(foldedName, position) {
@@ -61,14 +61,31 @@ export function findNamesWithTerms({paths, foldedNames}, terms, limit) {
   return Array.from(bestKeys, sortKey => paths[sortKey % paths.length]);
 }
 
-function findNamesWithTypos({paths, foldedNames}, terms) {
+// One typo changes at most two adjacent characters of a word, so the part before or
+// after its middle character is intact. Returns null for all names.
+function findTypoCandidates(nameTable, needle) {
+  const [word] = needle
+    .match(WORD_OR_NUMBER_PATTERN)
+    .sort((first, second) => second.length - first.length);
+  if (word.length < MIN_SPLIT_WORD_LENGTH) {
+    return null;
+  }
+  const middleIndex = Math.floor(word.length / 2);
+  const parts = [word.slice(0, middleIndex), word.slice(middleIndex + 1)];
+  return [
+    ...new Set(parts.flatMap(part => findIndexesWithTerm(nameTable, part))),
+  ];
+}
+
+function findNamesWithTypos(nameTable, terms) {
+  const {paths, foldedNames} = nameTable;
   // uFuzzy reads quotes and a leading hyphen as operators.
   const needle = terms.join(' ').replace(SEPARATORS_PATTERN, ' ').trim();
   if (needle === '' || needle.length > MAX_TYPO_QUERY_LENGTH) {
     return [];
   }
   const candidates = typoMatcher
-    .filter(foldedNames, needle)
+    .filter(foldedNames, needle, findTypoCandidates(nameTable, needle))
     .slice(0, MAX_TYPO_CANDIDATE_COUNT);
   const info = typoMatcher.info(candidates, foldedNames, needle);
   return typoMatcher.sort(info, foldedNames, needle).map(infoIndex => {
@@ -100,15 +117,16 @@ function getSpanLength({foldedRanges}) {
 }
 
 // Abbreviations: "lhr" finds "Lighthouse Road".
-function findNamesWithSubsequence({paths, foldedNames}, terms) {
+function findNamesWithSubsequence(nameTable, terms) {
+  const {paths, foldedNames} = nameTable;
   const characters = [...terms.join('')];
   const matches = [];
-  foldedNames.forEach((foldedName, index) => {
-    const foldedRanges = findSubsequenceRanges(foldedName, characters);
+  for (const index of findIndexesWithCharacters(nameTable, terms.join(''))) {
+    const foldedRanges = findSubsequenceRanges(foldedNames[index], characters);
     if (foldedRanges) {
       matches.push({path: paths[index], foldedRanges});
     }
-  });
+  }
   return matches.sort(
     (first, second) => getSpanLength(first) - getSpanLength(second),
   );

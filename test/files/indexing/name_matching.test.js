@@ -1,8 +1,6 @@
 import fc from 'fast-check';
-import {
-  createNameTable,
-  matchNames,
-} from '../../../src/files/indexing/name_matching';
+import {matchNames} from '../../../src/files/indexing/name_matching';
+import {createNameTable} from '../../../src/files/indexing/name_table';
 
 function matchPaths(paths, query) {
   return matchNames(createNameTable(paths), query).map(match => match.path);
@@ -22,6 +20,8 @@ it('ranks a start of the name, then of a word, then the rest', () => {
 it.each([
   ['road light', 'The Lighthouse Road.md'],
   ['lihgthouse', 'The Lighthouse Road.md'],
+  ['lizhthouse', 'The Lighthouse Road.md'],
+  ['lizhthouse roqad', 'The Lighthouse Road.md'],
   ['tlr', 'The Lighthouse Road.md'],
   ['cafe', 'Cafe\u0301.md'],
   ['猫', '吾輩は猫.md'],
@@ -32,6 +32,22 @@ it.each([
     expectedPath,
   ]);
 });
+
+it.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  'finds a name with the characters at index %i and the next swapped',
+  index => {
+    const word = 'lighthouse';
+    const query =
+      word.slice(0, index) +
+      word[index + 1] +
+      word[index] +
+      word.slice(index + 2);
+
+    expect(matchPaths(['Budget.md', 'Lighthouse.md'], query)).toEqual([
+      'Lighthouse.md',
+    ]);
+  },
+);
 
 it('gives the matched ranges of the name', () => {
   expect(matchNames(createNameTable(['a/Tide.md']), 'ide')).toEqual([
