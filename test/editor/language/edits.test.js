@@ -50,9 +50,17 @@ it('keeps the tree equal to a fresh parse while letters and spaces are typed', (
     }),
     {minLength: 10, maxLength: 10},
   );
+  const openings = ['Some', '**Some**', '“Some”', '_ Some'];
   const proseArbitrary = fc
     .array(createTextArbitrary({maxLength: 6}), {minLength: 40, maxLength: 40})
-    .map(parts => parts.join('\n\nSome plain words'));
+    .map(parts =>
+      parts
+        .map(
+          (part, index) =>
+            `${openings[index % openings.length]} plain words${part}`,
+        )
+        .join('\n\n'),
+    );
   const property = fc.property(
     proseArbitrary,
     keystrokesArbitrary,

@@ -3,7 +3,7 @@ import {reportNativeSelection} from '../view/native_selection';
 import {getUnparsedRanges, parseText} from './syntax_state';
 
 // The text parsed after each frame. A key waits for at most one slice.
-const SLICE_LENGTH = 50000;
+const SLICE_LENGTH = 32000;
 
 // Text on screen comes first, and then the rest in document order.
 function findNextSlice({state, viewport}) {

@@ -4,7 +4,8 @@ import {includeFrontMatter, includeOpeningCommentMark} from './distant_marks';
 import {createParagraphTree} from './parsers';
 import {parseRange} from './range_parser';
 
-const LEADING_LETTER_PATTERN = /^\p{L}/u;
+// A word, perhaps in emphasis or dialogue.
+const LEADING_WORD_PATTERN = /^[*_"'\p{Pi}(—]*\p{L}/u;
 const PLAIN_PAIR_PATTERN = /^[\p{L} ]{2}$/u;
 
 function listChangedRanges(changes) {
@@ -28,7 +29,7 @@ export function findInsertedCharacter(changes) {
 }
 
 // Rebuilds only the top-level paragraph that gained a character at `offset`, or
-// returns null if that can have changed a block. A line that starts with a letter
+// returns null if that can have changed a block. A line that starts with a word
 // has no block marker, a letter or space after another splits no delimiter, and a
 // table needs a pipe.
 function parseTypedParagraph(doc, oldTree, offset) {
@@ -40,8 +41,8 @@ function parseTypedParagraph(doc, oldTree, offset) {
   const text = doc.sliceString(from, oldTo + 1);
   const isPlainEdit =
     PLAIN_PAIR_PATTERN.test(text.slice(offset - from - 1, offset - from + 1)) &&
-    LEADING_LETTER_PATTERN.test(text) &&
-    LEADING_LETTER_PATTERN.test(doc.lineAt(offset).text) &&
+    LEADING_WORD_PATTERN.test(text) &&
+    LEADING_WORD_PATTERN.test(doc.lineAt(offset).text) &&
     !text.includes('|');
   if (!isPlainEdit) {
     return null;
