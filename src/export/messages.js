@@ -13,9 +13,22 @@ const SKIP_REASONS = {
   unreadable: "couldn't be read",
 };
 
-function describeUnknownCause({message}) {
-  return `${message.replace(/\.$/, '')}. Try again.`;
-}
+// Native modules reject with plain Errors, so only the message identifies a cause.
+const SYSTEM_FAILURES = [
+  {
+    pattern: /ENOSPC|no space left|enough space|out of space/i,
+    message: 'This device is out of storage. Free some space, then try again.',
+  },
+  {
+    pattern: /timed out|timeout/i,
+    message: 'It took too long. Try again with fewer sheets or pictures.',
+  },
+  {
+    pattern: /out of memory|OutOfMemory/i,
+    message:
+      'This device ran out of memory. Try again with fewer sheets or pictures.',
+  },
+];
 
 function describeReadFailure(error) {
   if (error instanceof FileNotFound) {
@@ -28,13 +41,19 @@ function describeReadFailure(error) {
   if (error instanceof InvalidText) {
     return "isn't plain UTF-8 text.";
   }
-  return `couldn't be read: ${describeUnknownCause(error)}`;
+  return "couldn't be read. If it is in a cloud folder, check your connection.";
 }
 
-export function describeFailure(error) {
-  return error instanceof SheetUnreadable
-    ? `“${getSheetName(error.path)}” ${describeReadFailure(error.cause)}`
-    : describeUnknownCause(error);
+// The reason that the user reads. `stepMessage` names the step that failed, and
+// is the result when the cause is unknown. `error.message` is never shown.
+export function describeExportFailure(error, stepMessage) {
+  if (error instanceof SheetUnreadable) {
+    return `“${getSheetName(error.path)}” ${describeReadFailure(error.cause)}`;
+  }
+  const failure = SYSTEM_FAILURES.find(({pattern}) =>
+    pattern.test(error.message),
+  );
+  return failure?.message ?? stepMessage;
 }
 
 // Returns {title, message}, where the message names at most `maxCount` images.

@@ -1,7 +1,7 @@
 import {flow, getEnv} from 'mobx-state-tree';
 import {buildExcerpt, exportDocument} from '../export/export_document';
 import {EXPORT_FORMATS} from '../export/formats';
-import {describeSkippedImages} from '../export/messages';
+import {describeExportFailure, describeSkippedImages} from '../export/messages';
 import {
   listGroupSheetPaths,
   readCurrentBytes,
@@ -9,7 +9,6 @@ import {
 } from '../export/sheet_sources';
 import {getFileName, getSheetName} from '../utils/paths';
 import {confirmAction} from './confirmation';
-import {describeExportFailure} from './export_failures';
 import LibraryScoped from './models/LibraryScoped';
 
 const MAX_DIALOG_IMAGE_COUNT = 12;

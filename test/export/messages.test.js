@@ -1,5 +1,5 @@
 import {
-  describeFailure,
+  describeExportFailure,
   describeSkippedImages,
 } from '../../src/export/messages';
 import {SheetUnreadable} from '../../src/export/sheet_sources';
@@ -11,19 +11,23 @@ it.each([
     new FileTooLarge({size: 12e6, maxSize: 10e6}),
     '“Plan” is 12 MB, and the limit is 10 MB.',
   ],
-  [new Error('EIO'), "“Plan” couldn't be read: EIO. Try again."],
+  [
+    new Error('EIO'),
+    "“Plan” couldn't be read. If it is in a cloud folder, check your connection.",
+  ],
 ])('names the sheet and the reason for %s', (cause, expectedMessage) => {
-  expect(describeFailure(new SheetUnreadable('a/Plan.md', cause))).toBe(
+  expect(describeExportFailure(new SheetUnreadable('a/Plan.md', cause))).toBe(
     expectedMessage,
   );
 });
 
-it.each(['Disk full', 'Disk full.'])(
-  'follows the unknown cause %j with a next step',
-  message => {
-    expect(describeFailure(new Error(message))).toBe('Disk full. Try again.');
-  },
-);
+it('gives the message of the step for an unknown cause', () => {
+  const stepMessage = "The file couldn't be written.";
+
+  expect(describeExportFailure(new Error('EIO'), stepMessage)).toBe(
+    stepMessage,
+  );
+});
 
 it('counts the skipped images past maxCount', () => {
   const skippedImages = ['a.png', 'b.png', 'c.png'].map(name => ({
