@@ -45,6 +45,12 @@ function getExcerptText(blockText, tags) {
   return words.join(' ');
 }
 
+// List items and table cells have no closing punctuation to separate them.
+function extendExcerpt(excerpt, text) {
+  const separator = /\p{P}$/u.test(excerpt) ? ' ' : ' · ';
+  return [excerpt, text].filter(Boolean).join(separator);
+}
+
 // Keeps the first spelling of each tag.
 function removeDuplicateTags(tags) {
   const tagsByKey = new Map();
@@ -74,8 +80,10 @@ function addBlock(totals, {heading}, {text, tags, links}) {
     return;
   }
   if (!heading && totals.excerpt.length <= EXCERPT_LENGTH) {
-    const excerptText = getExcerptText(blockText, tags);
-    totals.excerpt = `${totals.excerpt} ${excerptText}`.trim();
+    totals.excerpt = extendExcerpt(
+      totals.excerpt,
+      getExcerptText(blockText, tags),
+    );
   }
   totals.blockTexts.push(blockText);
   totals.wordCount += countMatches(blockText, WORD_PATTERN);

@@ -97,9 +97,10 @@ it('cuts a long context at words around the link', () => {
 });
 
 it.each([
-  ['# Title\n\nOne *two*\n\n## Three\n\nFour', 'One two Four'],
+  ['# Title\n\nOne *two*\n\n## Three\n\nFour', 'One two · Four'],
   ['A #b story. #c #d\n\n#e\n\nEnd', 'A #b story. End'],
   ['word '.repeat(100), `${'word '.repeat(31)}word…`],
+  ['One.\n\n- Two\n- Three', 'One. Two · Three'],
   [`a${'😀'.repeat(100)}`, `a${'😀'.repeat(79)}…`],
 ])('takes the excerpt of text %#', (text, expectedExcerpt) => {
   expect(analyzeSheet(text).excerpt).toBe(expectedExcerpt);
