@@ -1,4 +1,3 @@
-import {crc32} from '@exodus/bytes/crc.js';
 import {utf16fromStringLoose, utf16toString} from '@exodus/bytes/utf16.js';
 import {
   utf8fromStringLoose,
@@ -83,15 +82,4 @@ export function encodeSheet(text, format) {
   return CODECS[format.encoding].encodeText(
     prefix + restoreLineEndings(text, format),
   );
-}
-
-// The journal, the index and the Android adapter all hash each saved content.
-const hashesByContent = new WeakMap();
-
-// `bytes` must not change afterwards.
-export function getContentHash(bytes) {
-  if (!hashesByContent.has(bytes)) {
-    hashesByContent.set(bytes, `${bytes.length}-${crc32(bytes).toString(16)}`);
-  }
-  return hashesByContent.get(bytes);
 }

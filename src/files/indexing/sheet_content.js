@@ -1,7 +1,7 @@
 import {analyzeSheetInSlices} from '../../markdown/analysis';
 import {getLinkTargetKey} from '../../markdown/link_resolution';
 import {getParentPath} from '../../utils/paths';
-import {getContentHash} from '../text_encoding';
+import {getContentHashInSlices} from '../content_hash';
 import {foldText} from './text_folding';
 
 const FOLD_CHUNK_LENGTH = 200 * 1000;
@@ -33,6 +33,7 @@ export async function describeSheet(
   {path, bytes, text, format, modifiedAt},
   yieldIfDue,
 ) {
+  const contentHash = await getContentHashInSlices(bytes, yieldIfDue);
   const analysis = await analyzeSheetInSlices(text);
   const foldedText = await foldTextInSlices(text, yieldIfDue);
   const backlinks = analysis.links.map(link => createBacklink(link, path));
@@ -42,7 +43,7 @@ export async function describeSheet(
       status: 'indexed',
       modifiedAt,
       size: bytes.length,
-      contentHash: getContentHash(bytes),
+      contentHash,
       lineEnding: format.lineEnding,
       hasBOM: format.hasBOM,
       excerpt: detachStrings(analysis.excerpt),

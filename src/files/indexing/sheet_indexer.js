@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import {MAX_SHEET_SIZE} from '../../utils/limits';
+import {getContentHashInSlices} from '../content_hash';
 import {FileTooLarge, FolderAccess} from '../errors';
-import {decodeSheet, getContentHash, InvalidText} from '../text_encoding';
+import {decodeSheet, InvalidText} from '../text_encoding';
 import {sortByDate} from './date_order';
 import {describeSheet} from './sheet_content';
 import {EMPTY_SHEET_FIELDS} from './sheet_index';
@@ -22,11 +23,11 @@ function describeFailure(error) {
 }
 
 // Opening a sheet records it too, and usually finds it unchanged.
-function isIndexed(sheet, {bytes, modifiedAt}) {
+async function isIndexed(sheet, {bytes, modifiedAt}, yieldIfDue) {
   return (
     sheet?.status === 'indexed' &&
     sheet.modifiedAt === modifiedAt &&
-    sheet.contentHash === getContentHash(bytes)
+    sheet.contentHash === (await getContentHashInSlices(bytes, yieldIfDue))
   );
 }
 
@@ -147,7 +148,10 @@ export function createSheetIndexer({index, files, yieldIfDue, onChange}) {
       return limitAnalysis(async () => {
         try {
           const isSuperseded = !isClaimCurrent(claim) || files.isClosed();
-          if (!isSuperseded && !isIndexed(index.getSheetById(id), file)) {
+          if (
+            !isSuperseded &&
+            !(await isIndexed(index.getSheetById(id), file, yieldIfDue))
+          ) {
             applyResult(claim, await describeSheet(file, yieldIfDue));
           }
         } finally {

@@ -2,11 +2,11 @@ import {action, makeObservable, observable} from 'mobx';
 import pLimit from 'p-limit';
 import {findUnwrittenText} from '../../database/pending_writes';
 import {createDebouncer} from '../../utils/debounce';
+import {getContentHash} from '../content_hash';
 import {WriteConflict} from '../errors';
 import {mapLineEndings} from '../line_endings';
 import {
   decodeForDisplay,
-  getContentHash,
   InvalidText,
   NEW_SHEET_FORMAT,
 } from '../text_encoding';

@@ -41,8 +41,9 @@ export class TextJournal {
     if (!this.hasEdits) {
       return;
     }
-    const baseHash = this.session.getBaseHash();
     const isWritten = !buffer.isDirty;
+    // Only the recovery of unwritten text reads the hash, which is slow to compute.
+    const baseHash = isWritten ? '' : this.session.getBaseHash();
     const {revision} = buffer;
     const rowKey = `${revision}:${baseHash}:${isWritten}`;
     if (rowKey === this.storedRowKey) {

@@ -1,7 +1,7 @@
 // The Storage Access Framework has no atomic replace. Each write goes through a
 // temporary file, and has a recovery that is correct after any of its steps.
 import {FileExists, WriteConflict} from '../../files/errors';
-import {getContentHash} from '../../files/text_encoding';
+import {getContentHash} from '../../files/content_hash';
 import {areBytesEqual} from '../../utils/bytes';
 import {getFileName, getParentPath} from '../../utils/paths';
 import {requireValidName} from './document_tree';
