@@ -29,12 +29,15 @@ export function measureReadingPosition(view, previousPosition) {
 
 export function restoreReadingPosition(view, {offset, top}) {
   const defaultMargin = offset === 0 ? window.innerHeight : 0;
-  view.dispatch({
-    effects: EditorView.scrollIntoView(offset, {
-      y: 'start',
-      yMargin: top ?? defaultMargin,
-    }),
+  const effects = EditorView.scrollIntoView(offset, {
+    y: 'start',
+    yMargin: top ?? defaultMargin,
   });
+  view.dispatch({effects});
+  // CodeMirror can scroll on as it replaces estimated heights with measured ones,
+  // which reading the layout makes it do now. The second scroll is exact.
+  view.coordsAtPos(offset);
+  view.dispatch({effects});
 }
 
 // Reads the layout, which also completes a pending scroll.
