@@ -23,6 +23,7 @@ const WORD_OR_NUMBER_PATTERN = /\d+|[^\d ]+/g;
 // One wrong, missing, extra or swapped character in each word, in any script.
 const typoMatcher = new UFuzzy({
   intraMode: 1,
+  intraSlice: [0, Infinity],
   interSplit: `${SEPARATOR}+`,
   interBound: SEPARATOR,
   intraChars: '[^ ]',

@@ -22,6 +22,7 @@ it.each([
   ['lihgthouse', 'The Lighthouse Road.md'],
   ['lizhthouse', 'The Lighthouse Road.md'],
   ['lizhthouse roqad', 'The Lighthouse Road.md'],
+  ['kighthouse', 'The Lighthouse Road.md'],
   ['tlr', 'The Lighthouse Road.md'],
   ['cafe', 'Cafe\u0301.md'],
   ['猫', '吾輩は猫.md'],
