@@ -80,12 +80,12 @@ function confirmUnreadSheets(root, unreadPaths) {
 // change while a question is open, so each answer is followed by a new reading.
 // `confirmed` is the loss that the writer has accepted so far.
 async function readConfirmedSheets(root, path, confirmed = {unreadPaths: []}) {
-  const readAgain = additions =>
+  const rereadSheets = additions =>
     readConfirmedSheets(root, path, {...confirmed, ...additions});
   const contents = await describeItem(root, path);
   if (contents.otherLabel !== confirmed.otherLabel) {
     return (await confirmContents(root, path, contents))
-      ? readAgain({otherLabel: contents.otherLabel})
+      ? rereadSheets({otherLabel: contents.otherLabel})
       : null;
   }
   const {sheets, unreadPaths} = await root.organizer.runCancellableTask(
@@ -97,7 +97,7 @@ async function readConfirmedSheets(root, path, confirmed = {unreadPaths: []}) {
     unreadPaths.some(unreadPath => !confirmed.unreadPaths.includes(unreadPath))
   ) {
     return (await confirmUnreadSheets(root, unreadPaths))
-      ? readAgain({unreadPaths})
+      ? rereadSheets({unreadPaths})
       : null;
   }
   return sheets;

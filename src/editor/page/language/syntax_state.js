@@ -49,6 +49,13 @@ function parseUnparsedText(syntax, doc, range) {
   );
 }
 
+function joinRanges(firstRange, secondRange) {
+  return {
+    from: Math.min(firstRange.from, secondRange.from),
+    to: Math.max(firstRange.to, secondRange.to),
+  };
+}
+
 function addContext({from, to}) {
   return {from: from - CONTEXT_LENGTH, to: to + CONTEXT_LENGTH};
 }
@@ -90,11 +97,10 @@ export const syntaxField = StateField.define({
     if (!transaction.docChanged) {
       return syntax;
     }
-    const [first, second] = [editedSyntax.reparsedRange, syntax.reparsedRange];
-    const reparsedRange = {
-      from: Math.min(first.from, second.from),
-      to: Math.max(first.to, second.to),
-    };
+    const reparsedRange = joinRanges(
+      editedSyntax.reparsedRange,
+      syntax.reparsedRange,
+    );
     return {...syntax, reparsedRange};
   },
 });
