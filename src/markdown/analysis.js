@@ -4,7 +4,7 @@ import {findFrontMatter} from './front_matter';
 import {findFrontMatterTags, parseFrontMatter} from './front_matter_data';
 import {isSheetLink} from './link_resolution';
 import {findSentenceRanges} from './sentences';
-import {normalizeSourceText} from './source_text';
+import {collapseWhitespace, normalizeSourceText} from './source_text';
 import {parseNextChunk, readBlock} from './text_blocks';
 
 const EXCERPT_LENGTH = 160;
@@ -16,10 +16,6 @@ const UNCOUNTED_UNIT_PATTERN = /[\n\udc00-\udfff]/g;
 
 function countMatches(text, pattern) {
   return text.match(pattern)?.length ?? 0;
-}
-
-function collapseWhitespace(text) {
-  return text.replace(/\s+/g, ' ').trim();
 }
 
 // text[from, to) on one line. A cut end loses its partial word, if that word is

@@ -3,3 +3,7 @@
 export function normalizeSourceText(sourceText) {
   return sourceText.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n');
 }
+
+export function collapseWhitespace(text) {
+  return text.replace(/\s+/g, ' ').trim();
+}

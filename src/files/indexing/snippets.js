@@ -1,4 +1,7 @@
-import {normalizeSourceText} from '../../markdown/source_text';
+import {
+  collapseWhitespace,
+  normalizeSourceText,
+} from '../../markdown/source_text';
 import {parseNextChunk, readBlock} from '../../markdown/text_blocks';
 import {findAnchorRange, findTermRanges} from './text_folding';
 
@@ -10,10 +13,6 @@ const LEADING_SEPARATOR_PATTERN = /^· /;
 const FOOTNOTE_REFERENCE_PATTERN = /\[\^[^[\]^\s]+\]/g;
 const LOW_SURROGATE_START_PATTERN = /^[\udc00-\udfff]/;
 const HIGH_SURROGATE_END_PATTERN = /[\ud800-\udbff]$/;
-
-function collapseWhitespace(text) {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 // A footnote reference is markup only if it has a definition, and the sheet's
 // definitions are outside `source`.
